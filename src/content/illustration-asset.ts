@@ -1,0 +1,6 @@
+export interface IllustrationAsset {
+  /** Metro asset id of the rendered bitmap. */
+  source: number;
+  aspectRatio: number;
+  altText: string;
+}

@@ -1,0 +1,5 @@
+export type HapticEffect = 'selection' | 'impact' | 'beat' | 'success' | 'alert';
+
+export interface HapticsService {
+  playEffect(effect: HapticEffect): void;
+}
