@@ -1,0 +1,7 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { IdService } from '../services/ids';
+
+export function createIdService(): IdService {
+  return { createUuid: randomUUID };
+}

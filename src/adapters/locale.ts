@@ -1,0 +1,23 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+import type { LocaleService } from '../services/locale';
+
+const ALPHA_2_PATTERN = /^[A-Z]{2}$/;
+
+export function uses24HourClock(): boolean {
+  return getCalendars()[0].uses24hourClock ?? true;
+}
+
+export function createLocaleService(): LocaleService {
+  return {
+    getTimeZone: () => getCalendars()[0].timeZone,
+
+    getRegionCode() {
+      // The region can also be empty or a UN M49 area such as "419".
+      const { regionCode } = getLocales()[0];
+      return regionCode !== null && ALPHA_2_PATTERN.test(regionCode) ? regionCode : null;
+    },
+
+    uses24HourClock,
+  };
+}
