@@ -1,0 +1,28 @@
+import { type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
+
+const OPTIONAL_FEATURES = [
+  'android.hardware.camera',
+  'android.hardware.camera.autofocus',
+  'android.hardware.location',
+  'android.hardware.location.gps',
+  'android.hardware.location.network',
+  'android.hardware.microphone',
+];
+
+/** Google Play infers required hardware from permissions and hides the app from phones without it. */
+const withAndroidOptionalHardware: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (modConfig) => {
+    const { manifest } = modConfig.modResults;
+    const otherFeatures = (manifest['uses-feature'] ?? []).filter(
+      (feature) => !OPTIONAL_FEATURES.includes(feature.$['android:name']),
+    );
+    manifest['uses-feature'] = [
+      ...otherFeatures,
+      ...OPTIONAL_FEATURES.map((name) => ({
+        $: { 'android:name': name, 'android:required': 'false' as const },
+      })),
+    ];
+    return modConfig;
+  });
+
+export default withAndroidOptionalHardware;
