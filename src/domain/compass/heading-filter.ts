@@ -1,39 +1,191 @@
+// The filter holds two unit vectors in device axes, `up` and `north`. The gyroscope rotates both,
+// gravity slowly corrects `up`, and the field slowly corrects `north`; each correction also
+// refines the gyroscope's bias. The field never corrects `up`, so a magnet cannot tilt it.
 import type { MotionSample, Vector3 } from '../motion-sample';
-import { normalizeHeading, toDegrees } from './heading';
-import { cross, dot, getLength, interpolate, normalize } from './vector';
+import { createBiasLimiter } from './bias-limiter';
+import { createDriftEstimator } from './drift-estimator';
+import { createFieldChangeDetector } from './field-change-detector';
+import { getForwardAxis, getLandscapeWeight } from './forward-axis';
+import { normalizeHeading, toDegrees, toRadians } from './heading';
+import * as vector from './vector';
+
+const GRAVITY = 9.81;
+/** The rotation during a longer gap between samples is unknown, so the filter restarts. */
+const MAX_GAP_SECONDS = 0.5;
+/** The Earth's 22 to 67 µT, with a margin for calibration error. */
+const MIN_FIELD_MICROTESLA = 15;
+const MAX_FIELD_MICROTESLA = 75;
+/** Noise densities. Steps shake gravity briefly; errors of the field last for many seconds. */
+const GYROSCOPE_NOISE = toRadians(0.5);
+const TILT_NOISE = toRadians(2);
+const FIELD_NOISE = toRadians(10);
+const GYROSCOPE_SCALE_ERROR = 0.02;
+/** The share of a change of rate between two samples that the trapezoidal rule misses. */
+const INTEGRATION_ERROR = 0.2;
+/** In rad/s. The heading's is small, or a disturbance at the start would be learned as bias. */
+const TILT_BIAS_DEVIATION = toRadians(3);
+const HEADING_BIAS_DEVIATION = toRadians(0.2);
+/** A field this far from `north` has half the weight (Cauchy loss). */
+const OUTLIER_OFFSET = toRadians(20);
+/** Low-pass time constants without a gyroscope. */
+const GRAVITY_SMOOTHING_SECONDS = 0.3;
+const FIELD_SMOOTHING_SECONDS = 0.1;
 
 export interface HeadingReading {
   timestampMs: number;
-  /** Clockwise from magnetic north, in [0, 360); `null` while the sensors define no heading. */
+  /** Clockwise from magnetic north, in [0, 360); `null` until the sensors define a heading. */
   headingDegrees: number | null;
   fieldStrengthMicrotesla: number;
   dipDegrees: number;
+  /** From the filter's north to this sample's field; 0 without a gyroscope. */
+  fieldOffsetDegrees: number;
 }
 
 export interface HeadingFilter {
   update(sample: MotionSample): HeadingReading;
 }
 
+interface Attitude {
+  up: Vector3;
+  north: Vector3;
+}
+
+type FuseSample = (
+  attitude: Attitude,
+  sample: MotionSample,
+  rate: Vector3,
+  seconds: number,
+) => Attitude;
+
+function isEarthlike(field: Vector3): boolean {
+  const strength = vector.getLength(field);
+  return strength > MIN_FIELD_MICROTESLA && strength < MAX_FIELD_MICROTESLA;
+}
+
+function rotateAttitude({ up, north }: Attitude, axis: Vector3, factor: number): Attitude {
+  const rotation = vector.scale(axis, factor);
+  return { up: vector.rotate(up, rotation), north: vector.rotate(north, rotation) };
+}
+
+function measureAttitude(gravity: Vector3, field: Vector3): Attitude | null {
+  const up = vector.normalize(gravity);
+  const north = up && vector.getHorizontalDirection(field, up);
+  return up && north && { up, north };
+}
+
+function smoothAttitude(attitude: Attitude, sample: MotionSample, seconds: number): Attitude {
+  const gravityGain = 1 - Math.exp(-seconds / GRAVITY_SMOOTHING_SECONDS);
+  const fieldGain = 1 - Math.exp(-seconds / FIELD_SMOOTHING_SECONDS);
+  const measuredUp = vector.scale(sample.acceleration, 1 / GRAVITY);
+  const gravity = vector.interpolate(attitude.up, measuredUp, gravityGain);
+  const measured = measureAttitude(gravity, sample.magneticField) ?? attitude;
+  const north = vector.interpolate(attitude.north, measured.north, fieldGain);
+  return measureAttitude(gravity, north) ?? attitude;
+}
+
+function createGyroscopeFusion(initialRate: Vector3): FuseSample {
+  const tiltDrift = createDriftEstimator(TILT_BIAS_DEVIATION);
+  const headingDrift = createDriftEstimator(HEADING_BIAS_DEVIATION);
+  const biasLimiter = createBiasLimiter();
+  const fieldChangeDetector = createFieldChangeDetector();
+  let bias = vector.ZERO_VECTOR;
+  let previousRate = initialRate;
+  let previousOffset = 0;
+
+  function integrateRate(attitude: Attitude, rate: Vector3, seconds: number): Attitude {
+    const meanRate = vector.addScaled(vector.interpolate(previousRate, rate, 0.5), bias, -1);
+    const rateChange = vector.getLength(vector.addScaled(rate, previousRate, -1));
+    const scaleNoise = GYROSCOPE_SCALE_ERROR * vector.getLength(meanRate);
+    const noiseVariance = (GYROSCOPE_NOISE ** 2 + scaleNoise ** 2) * seconds;
+    const variance = noiseVariance + (INTEGRATION_ERROR * rateChange * seconds) ** 2;
+    tiltDrift.predict(seconds, variance);
+    headingDrift.predict(seconds, variance);
+    previousRate = rate;
+    // In device axes, fixed directions rotate against the device.
+    return rotateAttitude(attitude, meanRate, -seconds);
+  }
+
+  function correctTilt(attitude: Attitude, acceleration: Vector3, seconds: number): Attitude {
+    const tiltError = vector.scale(vector.cross(attitude.up, acceleration), 1 / GRAVITY);
+    const { angleGain, biasGain } = tiltDrift.correct(TILT_NOISE ** 2 / seconds);
+    bias = vector.addScaled(bias, tiltError, biasGain);
+    return rotateAttitude(attitude, tiltError, angleGain);
+  }
+
+  function correctNorth(attitude: Attitude, field: Vector3, seconds: number): Attitude {
+    const { up, north } = attitude;
+    const offset = vector.getAngleAbout(up, north, field);
+    bias = biasLimiter.limitBias(bias, up, offset - previousOffset, seconds);
+    let turn = toRadians(fieldChangeDetector.update(toDegrees(offset), seconds));
+    if (turn === 0) {
+      const variance = (FIELD_NOISE ** 2 / seconds) * (1 + (offset / OUTLIER_OFFSET) ** 2);
+      const { angleGain, biasGain } = headingDrift.correct(variance);
+      bias = vector.addScaled(bias, up, offset * biasGain);
+      turn = offset * angleGain;
+    }
+    previousOffset = offset - turn;
+    return rotateAttitude(attitude, up, turn);
+  }
+
+  return (attitude, { acceleration, magneticField }, rate, seconds) => {
+    const leveled = correctTilt(integrateRate(attitude, rate, seconds), acceleration, seconds);
+    return isEarthlike(magneticField) ? correctNorth(leveled, magneticField, seconds) : leveled;
+  };
+}
+
 export function createHeadingFilter(): HeadingFilter {
-  let gravity: Vector3 | null = null;
+  let attitude: Attitude | null = null;
+  let fuseSample: FuseSample | null = null;
+  let previousTimestampMs = -Infinity;
+  let landscapeWeight = 0;
+
+  function advanceAttitude(sample: MotionSample): void {
+    const { timestampMs, acceleration, magneticField, rotationRate: rate } = sample;
+    const seconds = (timestampMs - previousTimestampMs) / 1000;
+    if (seconds === 0 || !Number.isFinite(timestampMs) || !vector.normalize(acceleration)) return;
+    if (rate && !Number.isFinite(vector.getLength(rate))) return;
+    previousTimestampMs = timestampMs;
+
+    if (!attitude || seconds < 0 || seconds > MAX_GAP_SECONDS) {
+      attitude = measureAttitude(acceleration, magneticField);
+      fuseSample = null;
+    } else if (rate && fuseSample) {
+      attitude = fuseSample(attitude, sample, rate, seconds);
+    } else {
+      attitude = smoothAttitude(attitude, sample, seconds);
+      fuseSample = null;
+    }
+    // Fusion starts from a usable field, so that a start beside a magnet leaves no trace.
+    if (rate && !fuseSample && isEarthlike(magneticField)) {
+      attitude = measureAttitude(acceleration, magneticField);
+      fuseSample = createGyroscopeFusion(rate);
+    }
+  }
+
   return {
-    update({ timestampMs, acceleration, magneticField }) {
-      if (normalize(acceleration))
-        gravity = interpolate(gravity ?? acceleration, acceleration, 0.1);
-      const up = gravity && normalize(gravity);
-      const east = up && normalize(cross(magneticField, up));
-      if (!up || !east) {
-        return { timestampMs, headingDegrees: null, fieldStrengthMicrotesla: 0, dipDegrees: 0 };
-      }
-      const forward = { x: 0, y: up.z, z: -up.y };
-      const strength = getLength(magneticField);
-      const heading = Math.atan2(dot(forward, east), dot(forward, cross(up, east)));
-      return {
-        timestampMs,
-        headingDegrees: normalizeHeading(toDegrees(heading)),
-        fieldStrengthMicrotesla: strength,
-        dipDegrees: toDegrees(Math.asin(-dot(magneticField, up) / strength)),
+    update(sample) {
+      advanceAttitude(sample);
+      const field = vector.normalize(sample.magneticField);
+      const reading: HeadingReading = {
+        timestampMs: sample.timestampMs,
+        headingDegrees: null,
+        fieldStrengthMicrotesla: field ? vector.getLength(sample.magneticField) : 0,
+        dipDegrees: 0,
+        fieldOffsetDegrees: 0,
       };
+      if (!attitude) return reading;
+
+      const { up, north } = attitude;
+      landscapeWeight = getLandscapeWeight(up, landscapeWeight);
+      const heading = vector.getAngleAbout(up, getForwardAxis(up, landscapeWeight), north);
+      reading.headingDegrees = normalizeHeading(toDegrees(heading));
+      if (!field) return reading;
+
+      const horizontalPart = vector.getLength(vector.cross(field, up));
+      reading.dipDegrees = toDegrees(Math.atan2(-vector.dot(field, up), horizontalPart));
+      if (fuseSample)
+        reading.fieldOffsetDegrees = toDegrees(vector.getAngleAbout(up, north, field));
+      return reading;
     },
   };
 }

@@ -7,6 +7,10 @@ export function toDegrees(radians: number): number {
   return (radians * 180) / Math.PI;
 }
 
+export function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
 /** Returns the equivalent angle in [0, 360). */
 export function normalizeHeading(degrees: number): number {
   return ((degrees % 360) + 360) % 360;
@@ -29,8 +33,8 @@ export function formatHeading(headingDegrees: number): string {
 }
 
 /** Returns the shortest turn in (-180, 180]; positive is to the right. */
-export function getTurnDegrees(fromDegrees: number, toDegrees: number): number {
-  const clockwiseDegrees = normalizeHeading(toDegrees - fromDegrees);
+export function getTurnDegrees(fromDegrees: number, targetDegrees: number): number {
+  const clockwiseDegrees = normalizeHeading(targetDegrees - fromDegrees);
   return clockwiseDegrees > 180 ? clockwiseDegrees - 360 : clockwiseDegrees;
 }
 

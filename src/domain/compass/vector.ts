@@ -43,3 +43,13 @@ export function rotate(vector: Vector3, rotation: Vector3): Vector3 {
   const inPlane = addScaled(scale(vector, cosine), cross(axis, vector), Math.sin(angle));
   return addScaled(inPlane, axis, dot(axis, vector) * (1 - cosine));
 }
+
+/** The unit vector along the part of `vector` that is perpendicular to the unit vector `up`. */
+export function getHorizontalDirection(vector: Vector3, up: Vector3): Vector3 | null {
+  return normalize(addScaled(vector, up, -dot(vector, up)));
+}
+
+/** Radians from the horizontal `from` to `to`, counterclockwise about the unit vector `up`. */
+export function getAngleAbout(up: Vector3, from: Vector3, to: Vector3): number {
+  return Math.atan2(dot(cross(from, to), up), dot(from, to));
+}
