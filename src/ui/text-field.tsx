@@ -1,0 +1,68 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { countCharacters } from '../domain/text-length';
+import { Field, useFieldBoxStyle, type FieldProps } from './field';
+import { MAX_FONT_SCALES, TEXT_STYLES } from './text';
+import { useColors } from './theme';
+import { useCharacterLimit } from './use-character-limit';
+
+/** The counter replaces `note` from this share of the limit. */
+const COUNTER_THRESHOLD = 0.8;
+
+export type TextFieldHandle = TextInput;
+
+interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'maxLength'> {
+  value: string;
+  onChangeText: (text: string) => void;
+  maxCharacters: number;
+  isCounterAlwaysVisible?: boolean;
+  ref?: Ref<TextFieldHandle>;
+}
+
+export function TextField(props: TextFieldProps): ReactElement {
+  const { label, note, hint, error, maxCharacters, isCounterAlwaysVisible, ...inputProps } = props;
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const { limitError, handleChangeText } = useCharacterLimit(maxCharacters, props.onChangeText);
+  const visibleError = limitError ?? error;
+  const boxStyle = useFieldBoxStyle(isFocused, Boolean(visibleError));
+  const characterCount = countCharacters(props.value);
+  const hasCounter = isCounterAlwaysVisible || characterCount >= maxCharacters * COUNTER_THRESHOLD;
+
+  return (
+    <Field
+      label={label}
+      note={hasCounter ? `${characterCount} / ${maxCharacters}` : note}
+      hint={hint}
+      error={visibleError}
+    >
+      <TextInput
+        aria-label={label}
+        accessibilityHint={visibleError ?? hint}
+        placeholderTextColor={colors.textMuted}
+        cursorColor={colors.primary}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.step}
+        {...inputProps}
+        onChangeText={handleChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[
+          boxStyle,
+          styles.input,
+          props.multiline && styles.multiline,
+          { color: colors.text },
+          props.style,
+        ]}
+      />
+    </Field>
+  );
+}
+
+const { fontFamily, fontSize, lineHeight } = TEXT_STYLES.step;
+
+const styles = StyleSheet.create({
+  // iOS misaligns a single-line input that has a `lineHeight`.
+  input: { fontFamily, fontSize, paddingVertical: 12 },
+  multiline: { lineHeight, minHeight: 112, textAlignVertical: 'top' },
+});
