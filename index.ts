@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { createNativeServices } from './src/adapters/native-services';
+import { AppRoot } from './src/app-root';
+
+const services = createNativeServices();
+
+registerRootComponent(() => createElement(AppRoot, { services }));

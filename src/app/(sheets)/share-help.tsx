@@ -1,0 +1,1 @@
+export { ShareHelpSheet as default } from '../../features/help-message/share-help-sheet';

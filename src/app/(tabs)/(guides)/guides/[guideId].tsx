@@ -1,0 +1,1 @@
+export { CampingGuideScreen as default } from '../../../../features/camping-guides/camping-guide-screen';

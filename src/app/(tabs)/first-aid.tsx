@@ -1,0 +1,1 @@
+export { FirstAidListScreen as default } from '../../features/first-aid/first-aid-list-screen';

@@ -1,0 +1,1 @@
+export { SosHubScreen as default } from '../../../features/sos/sos-hub-screen';

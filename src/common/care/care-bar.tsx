@@ -1,0 +1,3 @@
+export function CareBar(): null {
+  return null;
+}

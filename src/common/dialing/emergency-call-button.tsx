@@ -1,0 +1,3 @@
+export function EmergencyCallButton(): null {
+  return null;
+}

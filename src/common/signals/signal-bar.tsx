@@ -1,0 +1,3 @@
+export function SignalBar(): null {
+  return null;
+}
