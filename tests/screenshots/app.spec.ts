@@ -1,0 +1,3 @@
+import { captureState } from './capture-state';
+
+captureState('app-not-found', { url: '/unknown' });
