@@ -214,3 +214,8 @@ body,
     display: none;
   }
 }
+
+/* Expo's Fast Refresh badge would cover the first tab. */
+.__expo_fast_refresh {
+  display: none !important;
+}

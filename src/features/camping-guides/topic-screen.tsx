@@ -24,6 +24,7 @@ function IllustratedGuideRow({ guide }: { guide: CampingGuide }): ReactElement {
       leading={
         imageAsset ? <Illustration name={imageAsset} isDecorative style={styles.thumbnail} /> : null
       }
+      trailingIcon={null}
       onPress={() => openGuide(guide)}
     />
   );
