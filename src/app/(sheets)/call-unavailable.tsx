@@ -1,0 +1,1 @@
+export { CallUnavailableSheet as default } from '../../features/contacts/call-unavailable-sheet';

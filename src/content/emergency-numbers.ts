@@ -1,0 +1,57 @@
+import * as v from 'valibot';
+
+import {
+  arrangeRegionNumbers,
+  EMERGENCY_SERVICES,
+  type RegionNumbers,
+} from '../domain/contacts/official-numbers';
+import encodedNumbers from './emergency-numbers.json';
+import { parseEntries } from './parse-entries';
+
+/** Space-separated `service:number[?][:note]` entries, where `?` marks an unconfirmed service. */
+const ENCODED_NUMBERS: Record<string, string | undefined> = encodedNumbers;
+const ENTRY_PATTERN = /^([a-z]+):(\d{2,5})(\?)?(?::([a-z]+))?$/;
+
+const NOTES: Record<string, string | undefined> = {
+  mobile: 'Mobile phones only',
+  dated: 'Last listed in 2012',
+  rega: 'Rega',
+  valais: 'Air-Glaciers, Valais only',
+  charged: 'Charged call',
+  coastal: 'Coastal radio',
+};
+
+/** The numbers that a region itself publishes first, where the general rule would differ. */
+const PREFERRED_NUMBERS: Record<string, string[] | undefined> = {
+  AU: ['000'],
+  BH: ['999'],
+  CN: ['110', '119', '120', '122'],
+  CR: ['911'],
+  GB: ['999'],
+  GG: ['999'],
+  KE: ['999'],
+  OM: ['9999'],
+  QA: ['999'],
+};
+
+const serviceNumberSchema = v.object({
+  service: v.picklist(EMERGENCY_SERVICES),
+  number: v.string(),
+  isConfirmed: v.boolean(),
+  note: v.nullable(v.string()),
+});
+
+/** A part that does not decode is `undefined`, which the schema rejects. */
+function decodeEntry(entry: string): unknown {
+  const [, service, number, unconfirmedMark, noteKey] = ENTRY_PATTERN.exec(entry) ?? [];
+  return { service, number, isConfirmed: !unconfirmedMark, note: noteKey ? NOTES[noteKey] : null };
+}
+
+/** Decodes one region on demand. A region without data has no numbers. */
+export function getRegionNumbers(regionCode: string): RegionNumbers {
+  const entries = ENCODED_NUMBERS[regionCode]?.split(' ').map(decodeEntry) ?? [];
+  return arrangeRegionNumbers(
+    parseEntries(`emergency number of ${regionCode}`, serviceNumberSchema, entries),
+    PREFERRED_NUMBERS[regionCode] ?? [],
+  );
+}

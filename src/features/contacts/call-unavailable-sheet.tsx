@@ -1,0 +1,58 @@
+import Copy from 'lucide-react-native/icons/copy';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
+import { useEffect, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { failedCallStore } from '../../common/dialing/failed-call-store';
+import { NotFoundScreen } from '../../common/screen/not-found-screen';
+import { SheetScreen } from '../../common/screen/sheet-screen';
+import { useServices } from '../../services/services-context';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
+import { IconTile } from '../../ui/icon';
+import { Text } from '../../ui/text';
+
+/** A longer number does not fit one line of display type. */
+const MAX_DISPLAY_NUMBER_LENGTH = 6;
+
+export function CallUnavailableSheet(): ReactElement {
+  const { clipboard, toasts } = useServices();
+  const failedCall = useStore(failedCallStore, (state) => state.failedCall);
+  useEffect(() => () => failedCallStore.setState({ failedCall: null }), []);
+  if (!failedCall) return <NotFoundScreen />;
+  const { phoneNumber, recipient } = failedCall;
+
+  async function copyNumber(): Promise<void> {
+    const result = await clipboard.copyText(phoneNumber);
+    toasts.showToast(result === 'copied' ? 'Number copied' : 'Could not copy');
+  }
+
+  return (
+    <SheetScreen
+      title="Cannot call"
+      footer={<Button label="Copy number" icon={Copy} onPress={copyNumber} />}
+    >
+      <Card background="instrument">
+        <Text
+          variant={phoneNumber.length > MAX_DISPLAY_NUMBER_LENGTH ? 'title' : 'display'}
+          color="onInstrument"
+          isCentered
+          selectable
+        >
+          {phoneNumber}
+        </Text>
+        {recipient ? (
+          <Text color="onInstrument" isCentered>
+            {recipient}
+          </Text>
+        ) : null}
+      </Card>
+      <EmptyState
+        image={<IconTile icon={PhoneOff} tone="amber" size={88} isRound />}
+        title="Calling is not available on this device"
+        message="Dial this number on another phone, or copy it into a calling app."
+      />
+    </SheetScreen>
+  );
+}
