@@ -1,1 +1,1 @@
-export { FirstAidListScreen as default } from '../../features/first-aid/first-aid-list-screen';
+export { FirstAidListScreen as default } from '../../features/first-aid/list/first-aid-list-screen';

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DisclaimerBanner } from '../../../common/disclaimer-banner';
+import { TabScreen } from '../../../common/screen/tab-screen';
+import { GuideSearch } from '../../../common/search/guide-search';
+import { SCREEN_MARGIN, useIsLargeText } from '../../../ui/theme';
+import { SeveritySections } from './severity-sections';
+
+export function FirstAidListScreen(): ReactElement {
+  // With large text, a fixed banner would leave no room for the list.
+  const isBannerFixed = !useIsLargeText();
+  return (
+    <TabScreen title="First Aid" isScrollable={false}>
+      {isBannerFixed && (
+        <View style={styles.fixedBanner}>
+          <DisclaimerBanner />
+        </View>
+      )}
+      <GuideSearch corpus="firstaid" label="Search a symptom or injury">
+        {!isBannerFixed && <DisclaimerBanner />}
+        <SeveritySections />
+      </GuideSearch>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fixedBanner: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 8 },
+});
