@@ -24,14 +24,6 @@ export function createFieldChangeDetector(): FieldChangeDetector {
   let undoDegrees = 0;
   let secondsSinceChange = Infinity;
 
-  function applyTurn(turnDegrees: number, isUndo: boolean): number {
-    meanOffsetDegrees = getTurnDegrees(turnDegrees, meanOffsetDegrees);
-    steadySeconds = 0;
-    undoDegrees = -turnDegrees;
-    secondsSinceChange = isUndo ? Infinity : 0;
-    return turnDegrees;
-  }
-
   return {
     update(offsetDegrees, elapsedSeconds) {
       const deviationDegrees = getTurnDegrees(meanOffsetDegrees, offsetDegrees);
@@ -45,8 +37,18 @@ export function createFieldChangeDetector(): FieldChangeDetector {
       const hasReturned =
         secondsSinceChange < UNDO_TIMEOUT_SECONDS &&
         Math.abs(getTurnDegrees(undoDegrees, meanOffsetDegrees)) < changeDegrees;
-      if (hasReturned && steadySeconds > UNDO_DELAY_SECONDS) return applyTurn(undoDegrees, true);
-      return steadySeconds > LASTING_CHANGE_SECONDS ? applyTurn(meanOffsetDegrees, false) : 0;
+      let turnDegrees = 0;
+      if (hasReturned && steadySeconds > UNDO_DELAY_SECONDS) {
+        turnDegrees = undoDegrees;
+        secondsSinceChange = Infinity;
+      } else if (steadySeconds > LASTING_CHANGE_SECONDS) {
+        turnDegrees = meanOffsetDegrees;
+        undoDegrees = -turnDegrees;
+        secondsSinceChange = 0;
+        steadySeconds = 0;
+      }
+      meanOffsetDegrees -= turnDegrees;
+      return turnDegrees;
     },
   };
 }

@@ -2,14 +2,20 @@
 // gravity slowly corrects `up`, and the field slowly corrects `north`; each correction also
 // refines the gyroscope's bias. The field never corrects `up`, so a magnet cannot tilt it.
 import type { MotionSample, Vector3 } from '../motion-sample';
+import {
+  type Attitude,
+  GRAVITY,
+  measureAttitude,
+  rotateAttitude,
+  smoothAttitude,
+} from './attitude';
 import { createBiasLimiter } from './bias-limiter';
 import { createDriftEstimator } from './drift-estimator';
 import { createFieldChangeDetector } from './field-change-detector';
 import { getForwardAxis, getLandscapeWeight } from './forward-axis';
-import { normalizeHeading, toDegrees, toRadians } from './heading';
+import { getTurnDegrees, normalizeHeading, toDegrees, toRadians } from './heading';
 import * as vector from './vector';
 
-const GRAVITY = 9.81;
 /** The rotation during a longer gap between samples is unknown, so the filter restarts. */
 const MAX_GAP_SECONDS = 0.5;
 /** The Earth's 22 to 67 µT, with a margin for calibration error. */
@@ -18,18 +24,19 @@ const MAX_FIELD_MICROTESLA = 75;
 /** Noise densities. Steps shake gravity briefly; errors of the field last for many seconds. */
 const GYROSCOPE_NOISE = toRadians(0.5);
 const TILT_NOISE = toRadians(2);
-const FIELD_NOISE = toRadians(10);
+const FIELD_NOISE = toRadians(8);
 const GYROSCOPE_SCALE_ERROR = 0.02;
 /** The share of a change of rate between two samples that the trapezoidal rule misses. */
 const INTEGRATION_ERROR = 0.2;
 /** In rad/s. The heading's is small, or a disturbance at the start would be learned as bias. */
 const TILT_BIAS_DEVIATION = toRadians(3);
 const HEADING_BIAS_DEVIATION = toRadians(0.2);
+/** A large bias has turned `north` for about this long by the time it is found. */
+const BIAS_DETECTION_SECONDS = 5;
 /** A field this far from `north` has half the weight (Cauchy loss). */
 const OUTLIER_OFFSET = toRadians(20);
-/** Low-pass time constants without a gyroscope. */
-const GRAVITY_SMOOTHING_SECONDS = 0.3;
-const FIELD_SMOOTHING_SECONDS = 0.1;
+/** A field further from `north` counts only once it has become a lasting change. */
+const MAX_OFFSET = toRadians(50);
 
 export interface HeadingReading {
   timestampMs: number;
@@ -45,11 +52,6 @@ export interface HeadingFilter {
   update(sample: MotionSample): HeadingReading;
 }
 
-interface Attitude {
-  up: Vector3;
-  north: Vector3;
-}
-
 type FuseSample = (
   attitude: Attitude,
   sample: MotionSample,
@@ -60,27 +62,6 @@ type FuseSample = (
 function isEarthlike(field: Vector3): boolean {
   const strength = vector.getLength(field);
   return strength > MIN_FIELD_MICROTESLA && strength < MAX_FIELD_MICROTESLA;
-}
-
-function rotateAttitude({ up, north }: Attitude, axis: Vector3, factor: number): Attitude {
-  const rotation = vector.scale(axis, factor);
-  return { up: vector.rotate(up, rotation), north: vector.rotate(north, rotation) };
-}
-
-function measureAttitude(gravity: Vector3, field: Vector3): Attitude | null {
-  const up = vector.normalize(gravity);
-  const north = up && vector.getHorizontalDirection(field, up);
-  return up && north && { up, north };
-}
-
-function smoothAttitude(attitude: Attitude, sample: MotionSample, seconds: number): Attitude {
-  const gravityGain = 1 - Math.exp(-seconds / GRAVITY_SMOOTHING_SECONDS);
-  const fieldGain = 1 - Math.exp(-seconds / FIELD_SMOOTHING_SECONDS);
-  const measuredUp = vector.scale(sample.acceleration, 1 / GRAVITY);
-  const gravity = vector.interpolate(attitude.up, measuredUp, gravityGain);
-  const measured = measureAttitude(gravity, sample.magneticField) ?? attitude;
-  const north = vector.interpolate(attitude.north, measured.north, fieldGain);
-  return measureAttitude(gravity, north) ?? attitude;
 }
 
 function createGyroscopeFusion(initialRate: Vector3): FuseSample {
@@ -115,9 +96,13 @@ function createGyroscopeFusion(initialRate: Vector3): FuseSample {
   function correctNorth(attitude: Attitude, field: Vector3, seconds: number): Attitude {
     const { up, north } = attitude;
     const offset = vector.getAngleAbout(up, north, field);
-    bias = biasLimiter.limitBias(bias, up, offset - previousOffset, seconds);
+    const drift = toRadians(getTurnDegrees(toDegrees(previousOffset), toDegrees(offset)));
+    const biasCorrection = biasLimiter.update(bias, up, drift, seconds);
+    bias = vector.addScaled(bias, up, biasCorrection);
+    headingDrift.predict(0, (biasCorrection * BIAS_DETECTION_SECONDS) ** 2);
+
     let turn = toRadians(fieldChangeDetector.update(toDegrees(offset), seconds));
-    if (turn === 0) {
+    if (turn === 0 && Math.abs(offset) < MAX_OFFSET) {
       const variance = (FIELD_NOISE ** 2 / seconds) * (1 + (offset / OUTLIER_OFFSET) ** 2);
       const { angleGain, biasGain } = headingDrift.correct(variance);
       bias = vector.addScaled(bias, up, offset * biasGain);
@@ -142,11 +127,13 @@ export function createHeadingFilter(): HeadingFilter {
   function advanceAttitude(sample: MotionSample): void {
     const { timestampMs, acceleration, magneticField, rotationRate: rate } = sample;
     const seconds = (timestampMs - previousTimestampMs) / 1000;
-    if (seconds === 0 || !Number.isFinite(timestampMs) || !vector.normalize(acceleration)) return;
+    if (seconds === 0 || !Number.isFinite(timestampMs)) return;
+    if (seconds < 0 || seconds > MAX_GAP_SECONDS) attitude = null;
+    if (!vector.normalize(acceleration)) return;
     if (rate && !Number.isFinite(vector.getLength(rate))) return;
     previousTimestampMs = timestampMs;
 
-    if (!attitude || seconds < 0 || seconds > MAX_GAP_SECONDS) {
+    if (!attitude) {
       attitude = measureAttitude(acceleration, magneticField);
       fuseSample = null;
     } else if (rate && fuseSample) {
