@@ -11,7 +11,7 @@ const MAX_CONFIDENCE_WIDTH = toRadians(5);
 /** In rad/s. A smaller correction is left to the Kalman filter. */
 const MIN_CORRECTION = toRadians(0.5);
 
-export interface BiasLimiter {
+interface BiasLimiter {
   /**
    * `driftRadians` is how far the field's north moved against the filter's in this step.
    * Returns the rate to add to `bias` about `up`, usually 0.

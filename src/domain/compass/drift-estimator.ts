@@ -5,7 +5,7 @@ const INITIAL_ANGLE_VARIANCE = toRadians(30) ** 2;
 /** Thermal wander of the bias, in (rad/s)² per second. */
 const BIAS_RANDOM_WALK = toRadians(0.02) ** 2;
 
-export interface DriftEstimator {
+interface DriftEstimator {
   /** `rotationVariance` is the error that integrating the gyroscope added, in rad². */
   predict(elapsedSeconds: number, rotationVariance: number): void;
   /** Returns the factors by which a measured angle error corrects the angle and the bias. */

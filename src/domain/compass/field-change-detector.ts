@@ -9,7 +9,7 @@ const LASTING_CHANGE_SECONDS = 8;
 const UNDO_DELAY_SECONDS = 0.5;
 const UNDO_TIMEOUT_SECONDS = 60;
 
-export interface FieldChangeDetector {
+interface FieldChangeDetector {
   /** `offsetDegrees` leads from the filter's north to the field's. Returns the turn to apply. */
   update(offsetDegrees: number, elapsedSeconds: number): number;
 }
