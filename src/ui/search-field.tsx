@@ -18,9 +18,11 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocus?: () => void;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
+export function SearchField(props: SearchFieldProps): ReactElement {
+  const { label, value, onChangeText, onFocus } = props;
   const colors = useColors();
   const { limitError, handleChangeText } = useCharacterLimit(MAX_QUERY_CHARACTERS, onChangeText);
   return (
@@ -35,6 +37,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
           cursorColor={colors.primary}
           value={value}
           onChangeText={handleChangeText}
+          onFocus={onFocus}
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}

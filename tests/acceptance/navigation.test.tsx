@@ -13,3 +13,12 @@ test.each(['Guides', 'First Aid', 'SOS', 'Contacts', 'Trips'])(
     expect(screen.getByRole('button', { name: 'Share help' })).toBeOnTheScreen();
   },
 );
+
+test.each(['/guides/unknown', '/topics/unknown', '/unknown'])(
+  'shows the not-found screen for %s',
+  async (url) => {
+    await renderApp({ url });
+
+    expect(screen.getByText('Page not found')).toBeOnTheScreen();
+  },
+);
