@@ -1,7 +1,74 @@
-import type { ReactElement } from 'react';
+import Send from 'lucide-react-native/icons/send';
+import { useState, type ReactElement } from 'react';
 
+import { useDiscardConfirmation } from '../../common/forms/use-discard-confirmation';
 import { SheetScreen } from '../../common/screen/sheet-screen';
+import { useContacts } from '../../database/contact-hooks';
+import { sortRecipients } from '../../domain/help-message/recipients';
+import { Button } from '../../ui/button';
+import { useIsLargeText } from '../../ui/theme';
+import { EditNotices } from './edit-notices';
+import { HelpOptions } from './help-options';
+import { LocationOption } from './location-option';
+import { MessageField } from './message-field';
+import { RecipientPicker } from './recipient-picker';
+import { SecondaryActions } from './secondary-actions';
+import { SendFailureBanner } from './send-failure-banner';
+import { useHelpDraft } from './use-help-draft';
+import { useSendActions } from './use-send-actions';
 
+/** Waits for neither the database nor a fix: each improves the message when it arrives. */
 export function ShareHelpSheet(): ReactElement {
-  return <SheetScreen title="Share help">{null}</SheetScreen>;
+  const draft = useHelpDraft();
+  const { failure, shareMessage, textContact, copyMessage } = useSendActions(draft);
+  const recipients = sortRecipients(useContacts().data ?? []);
+  const [isChoosingContact, setIsChoosingContact] = useState(false);
+  const isLargeText = useIsLargeText();
+  useDiscardConfirmation(draft.edit !== null);
+
+  if (isChoosingContact) {
+    return (
+      <RecipientPicker
+        recipients={recipients}
+        onSelect={(contact) => {
+          setIsChoosingContact(false);
+          void textContact(contact);
+        }}
+        onCancel={() => setIsChoosingContact(false)}
+      />
+    );
+  }
+
+  const isEmpty = draft.text.trim() === '';
+  const secondaryActions = (
+    <SecondaryActions
+      recipients={recipients}
+      isDisabled={isEmpty}
+      onTextContact={textContact}
+      onChooseContact={() => setIsChoosingContact(true)}
+      onCopy={copyMessage}
+    />
+  );
+  const footer = (
+    <>
+      {failure && <SendFailureBanner failure={failure} />}
+      <Button
+        label="Send"
+        icon={Send}
+        variant="danger"
+        isDisabled={isEmpty}
+        onPress={shareMessage}
+      />
+      {!isLargeText && secondaryActions}
+    </>
+  );
+  return (
+    <SheetScreen title="Share help" footer={footer}>
+      <HelpOptions draft={draft} />
+      <LocationOption draft={draft} />
+      {draft.edit && <EditNotices draft={draft} edit={draft.edit} />}
+      <MessageField draft={draft} />
+      {isLargeText && secondaryActions}
+    </SheetScreen>
+  );
 }
