@@ -1,23 +1,25 @@
+import { getGeomagneticField } from '../../src/domain/compass/geomagnetic-model';
+import { toRadians } from '../../src/domain/compass/heading';
 import type { MotionSample } from '../../src/domain/motion-sample';
 import type { SensorService } from '../../src/services/sensors';
 import type { DeviceState, FakeDevice } from './fake-device';
 
 const SAMPLE_INTERVAL_MS = 40;
-const HORIZONTAL_FIELD_MICROTESLA = 34;
-const DOWNWARD_FIELD_MICROTESLA = 36;
-const DISTURBANCE_FACTOR = 3;
+/** Of a nearby magnet: outside the range of the Earth's field everywhere. */
+const DISTURBED_FIELD_MICROTESLA = 150;
 
-/** A phone that lies face up and has no gyroscope. */
-function createSample({ headingDegrees, compass }: DeviceState): MotionSample {
-  const headingRadians = (headingDegrees * Math.PI) / 180;
-  const scale = compass === 'disturbed' ? DISTURBANCE_FACTOR : 1;
+/** A phone that lies face up in the model's field at its position, and has no gyroscope. */
+function createSample({ headingDegrees, compass, coordinates }: DeviceState): MotionSample {
+  const { strengthMicrotesla, dipDegrees } = getGeomagneticField(coordinates, new Date());
+  const strength = compass === 'disturbed' ? DISTURBED_FIELD_MICROTESLA : strengthMicrotesla;
+  const horizontalStrength = strength * Math.cos(toRadians(dipDegrees));
   return {
     timestampMs: performance.now(),
     acceleration: { x: 0, y: 0, z: 9.81 },
     magneticField: {
-      x: -Math.sin(headingRadians) * HORIZONTAL_FIELD_MICROTESLA * scale,
-      y: Math.cos(headingRadians) * HORIZONTAL_FIELD_MICROTESLA * scale,
-      z: -DOWNWARD_FIELD_MICROTESLA * scale,
+      x: -horizontalStrength * Math.sin(toRadians(headingDegrees)),
+      y: horizontalStrength * Math.cos(toRadians(headingDegrees)),
+      z: -strength * Math.sin(toRadians(dipDegrees)),
     },
     rotationRate: null,
   };

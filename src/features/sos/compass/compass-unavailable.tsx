@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import Compass from 'lucide-react-native/icons/compass';
+import type { ReactElement } from 'react';
+
+import { DetailScreen } from '../../../common/screen/detail-screen';
+import { Button } from '../../../ui/button';
+import { EmptyState } from '../../../ui/empty-state';
+import { IconTile } from '../../../ui/icon';
+
+const FIND_NORTH_GUIDE_ID = 'camp-find-north';
+
+export function CompassUnavailable(): ReactElement {
+  const footer = (
+    <Button
+      label="How to find north"
+      onPress={() => router.push(`/guides/${FIND_NORTH_GUIDE_ID}`)}
+    />
+  );
+  return (
+    <DetailScreen footer={footer}>
+      <EmptyState
+        image={<IconTile icon={Compass} tone="amber" size={88} isRound />}
+        title="Compass not available on this device"
+        message="You can still find north from the sun or the stars."
+      />
+    </DetailScreen>
+  );
+}
