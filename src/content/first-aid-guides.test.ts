@@ -97,8 +97,31 @@ describe('urgency', () => {
   });
 });
 
+describe('conditional actions', () => {
+  // The first sentence is displayed in bold, so a reader may act on it alone.
+  test.each([
+    { guideId: 'fa-bleeding', action: /^Pack/, condition: /only in the groin/ },
+    { guideId: 'fa-unresponsive', action: /^Roll/, condition: /unless the neck/ },
+    { guideId: 'fa-head-injury', action: /^Press/, condition: /unless the skull/ },
+    { guideId: 'fa-abdominal-wound', action: /^Press/, condition: /never on an object/ },
+    { guideId: 'fa-low-blood-sugar', action: /^Give .+ of sugar/, condition: /can swallow/ },
+    { guideId: 'fa-frostbite', action: /^Thaw/, condition: /cannot refreeze/ },
+    { guideId: 'fa-tick-bite', action: /^Grip/, condition: /except in Australia/ },
+  ])('states $condition in the first sentence in $guideId', ({ guideId, action, condition }) => {
+    const step = getGuide(guideId).steps.find(({ text }) => action.test(text));
+
+    expect(step?.text.split('. ')[0]).toMatch(condition);
+  });
+
+  test('lists the aspirin contraindications in the step that gives the dose', () => {
+    const step = getGuide('fa-heart-attack').steps.find(({ text }) => text.includes(' mg '));
+
+    expect(step?.text).toMatch(/allergy.+bleeding.+stroke/);
+  });
+});
+
 describe('metronome', () => {
-  test('offers one metronome in each CPR guide, with the default mode of that guide', () => {
+  test('offers one metronome in each resuscitation guide, with its default mode', () => {
     const modes = FIRST_AID_GUIDES.flatMap((guide) =>
       guide.steps.flatMap((step) => (step.metronome ? `${guide.id} ${step.metronome}` : [])),
     );
@@ -109,6 +132,8 @@ describe('metronome', () => {
       'fa-cpr-child cycles',
       'fa-cpr-infant cycles',
       'fa-drowning cycles',
+      'fa-lightning cycles',
+      'fa-opioid-overdose cycles',
     ]);
   });
 
