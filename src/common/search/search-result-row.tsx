@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 
 import type { Guide } from '../../content/schemas';
-import type { MatchReason } from '../../content/search/match-reason';
 import { ListCell, ListRow } from '../../ui/list';
 import { Text } from '../../ui/text';
 import { TONE_COLORS } from '../../ui/theme';
@@ -11,26 +10,21 @@ import { openGuide } from '../guides/open-guide';
 
 interface SearchResultRowProps {
   guide: Guide;
-  reason: MatchReason;
+  reason: string;
   isFirst: boolean;
   isLast: boolean;
-}
-
-function formatReason({ fieldName, text }: MatchReason): string {
-  return fieldName === 'title' ? 'Matches the title' : `Matches “${text}”`;
 }
 
 export const SearchResultRow = memo(function SearchResultRow(
   props: SearchResultRowProps,
 ): ReactElement {
-  const { guide } = props;
+  const { guide, reason } = props;
   const category = getGuideCategory(guide);
-  const reasonText = formatReason(props.reason);
   return (
     <ListCell isFirst={props.isFirst} isLast={props.isLast}>
       <ListRow
         title={guide.title}
-        label={`${guide.title}, ${category.label}, ${reasonText}`}
+        label={`${guide.title}, ${category.label}, ${reason}`}
         leading={<GuideIconTile guide={guide} />}
         onPress={() => openGuide(guide)}
       >
@@ -38,7 +32,7 @@ export const SearchResultRow = memo(function SearchResultRow(
           <Text variant="caption" color={TONE_COLORS[category.tone].foreground} isStrong>
             {category.label}
           </Text>
-          {` · ${reasonText}`}
+          {` · ${reason}`}
         </Text>
       </ListRow>
     </ListCell>

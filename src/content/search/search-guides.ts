@@ -2,7 +2,7 @@ import { foldText } from '../../domain/fold-text';
 import { isFirstAidGuide } from '../library';
 import type { Guide } from '../schemas';
 import { FIELD_BOOSTS, type FieldName, type GuideIndex, type IndexedGuide } from './guide-index';
-import { getMatchReason, type MatchReason } from './match-reason';
+import { getMatchReason } from './match-reason';
 import { getQueryTerms } from './query-terms';
 import { listTerms, splitWords } from './terms';
 
@@ -10,7 +10,7 @@ export type Corpus = 'camping' | 'firstaid';
 
 export interface SearchMatch {
   guide: Guide;
-  reason: MatchReason;
+  reason: string;
 }
 
 export interface SearchResults {
