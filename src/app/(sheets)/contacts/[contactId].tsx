@@ -1,0 +1,1 @@
+export { EditContactSheet as default } from '../../../features/contacts/contact-sheets';

@@ -1,0 +1,1 @@
+export { NewContactSheet as default } from '../../../features/contacts/contact-sheets';

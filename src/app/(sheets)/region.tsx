@@ -1,0 +1,1 @@
+export { RegionSheet as default } from '../../features/contacts/region-sheet';

@@ -1,0 +1,1 @@
+export { MedicalCardScreen as default } from '../features/settings/medical-card-screen';

@@ -1,0 +1,81 @@
+import { useRef, type ReactElement } from 'react';
+import type * as v from 'valibot';
+
+import type { Form } from '../../common/forms/use-form';
+import {
+  CONTACT_TYPES,
+  MAX_CONTACT_NAME_CHARACTERS,
+  MAX_CONTACT_NOTE_CHARACTERS,
+} from '../../domain/contact';
+import {
+  MAX_PHONE_INPUT_CHARACTERS,
+  type contactFormSchema,
+} from '../../domain/contacts/contact-form-schema';
+import { Chip } from '../../ui/chip';
+import { Field } from '../../ui/field';
+import { Row } from '../../ui/layout';
+import { TextField, type TextFieldHandle } from '../../ui/text-field';
+import { CONTACT_TYPE_STYLES } from './contact-types';
+
+interface ContactFieldsProps {
+  form: Form<v.InferInput<typeof contactFormSchema>>;
+}
+
+/** Autofill is off because it offers the phone owner's own name and number. */
+export function ContactFields({ form }: ContactFieldsProps): ReactElement {
+  const { values, errors, setValue } = form;
+  const phoneField = useRef<TextFieldHandle>(null);
+  return (
+    <>
+      <TextField
+        label="Name"
+        value={values.name}
+        error={errors.name}
+        maxCharacters={MAX_CONTACT_NAME_CHARACTERS}
+        onChangeText={(text) => setValue('name', text)}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => phoneField.current?.focus()}
+      />
+      <TextField
+        ref={phoneField}
+        label="Phone number"
+        hint="Start with + and the country code, so that it works abroad."
+        value={values.phone}
+        error={errors.phone}
+        maxCharacters={MAX_PHONE_INPUT_CHARACTERS}
+        onChangeText={(text) => setValue('phone', text)}
+        inputMode="tel"
+        autoComplete="off"
+        enterKeyHint="done"
+      />
+      <Field label="Type">
+        <Row isWrapping role="radiogroup" aria-label="Type">
+          {CONTACT_TYPES.map((type) => (
+            <Chip
+              key={type}
+              role="radio"
+              label={CONTACT_TYPE_STYLES[type].label}
+              isSelected={type === values.type}
+              onPress={() => setValue('type', type)}
+            />
+          ))}
+        </Row>
+      </Field>
+      <TextField
+        label="Note"
+        note="Optional"
+        placeholder="Policy number, extension, language"
+        value={values.note}
+        error={errors.note}
+        maxCharacters={MAX_CONTACT_NOTE_CHARACTERS}
+        onChangeText={(text) => setValue('note', text)}
+        autoComplete="off"
+        multiline
+      />
+    </>
+  );
+}

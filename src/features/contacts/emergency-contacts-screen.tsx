@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import { DetailScreen } from '../../common/screen/detail-screen';
+import { ContactsList } from './contacts-list';
+
+/** Contacts pushed above a guide, so that Back returns to the same place in it. */
+export function EmergencyContactsScreen(): ReactElement {
+  return (
+    <DetailScreen isScrollable={false}>
+      <ContactsList title="Contacts" isCallScriptExpanded />
+    </DetailScreen>
+  );
+}

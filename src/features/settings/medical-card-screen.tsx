@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import IdCard from 'lucide-react-native/icons/id-card';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { DatabaseGate } from '../../common/database-gate';
+import { DetailScreen } from '../../common/screen/detail-screen';
+import { useProfile } from '../../database/profile-hooks';
+import { hasProfileDetails } from '../../domain/contacts/profile-form-schema';
+import type { Profile } from '../../domain/profile';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { IconTile } from '../../ui/icon';
+import { Column } from '../../ui/layout';
+import { EmptyState } from '../../ui/empty-state';
+import { Text } from '../../ui/text';
+import { FamilyContacts } from './family-contacts';
+
+function OwnerDetails({ profile }: { profile: Profile }): ReactElement {
+  return (
+    <Card isFlush>
+      <Card background="instrument" style={styles.owner}>
+        <Text color="signal" isStrong>
+          Owner of this phone
+        </Text>
+        <Text variant="largeTitle" color="onInstrument" selectable>
+          {profile.displayName ?? 'Name not given'}
+        </Text>
+        <Text variant="caption" color="onInstrument">
+          These details apply to nobody else.
+        </Text>
+      </Card>
+      <Column gap={6} style={styles.notes}>
+        <Text color="critical" role="heading" isStrong>
+          Medical notes
+        </Text>
+        <Text variant="large" color={profile.medicalNotes ? 'text' : 'textMuted'} selectable>
+          {profile.medicalNotes ?? 'None entered. Ask about allergies, conditions and medicines.'}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
+
+function EmptyDetails(): ReactElement {
+  return (
+    <Card style={styles.empty}>
+      <EmptyState
+        image={<IconTile icon={IdCard} tone="red" size={88} isRound />}
+        title="No details yet"
+        message="If this is your phone, add your name, allergies and medicines to show to a rescuer."
+      />
+    </Card>
+  );
+}
+
+function EditButton({ hasDetails }: { hasDetails: boolean }): ReactElement {
+  return (
+    <Button
+      label={hasDetails ? 'Edit details' : 'Add your details'}
+      icon={Pencil}
+      variant={hasDetails ? 'secondary' : 'primary'}
+      onPress={() => router.navigate('/profile')}
+    />
+  );
+}
+
+export function MedicalCardScreen(): ReactElement {
+  const profileQuery = useProfile();
+  const hasDetails = profileQuery.data !== undefined && hasProfileDetails(profileQuery.data);
+  return (
+    <DetailScreen footer={profileQuery.data && <EditButton hasDetails={hasDetails} />}>
+      <Text variant="largeTitle" role="heading">
+        Medical card
+      </Text>
+      <DatabaseGate query={profileQuery}>
+        {(profile) => (
+          <>
+            {hasDetails ? <OwnerDetails profile={profile} /> : <EmptyDetails />}
+            <FamilyContacts />
+          </>
+        )}
+      </DatabaseGate>
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  owner: { gap: 4, padding: 16, borderRadius: 0 },
+  notes: { padding: 16 },
+  empty: { flexGrow: 1 },
+});
