@@ -17,3 +17,11 @@ export const CARE_EVENT_LABELS: Record<CareEventKind, string> = {
   symptomsBegan: 'Symptoms began',
   conditionChecked: 'Condition checked',
 };
+
+export interface CareEvent {
+  id: string;
+  kind: CareEventKind;
+  /** The guide in which the event was recorded. */
+  guideId: string | null;
+  occurredAt: number;
+}

@@ -1,3 +1,134 @@
-export function CareBar(): null {
-  return null;
+import { router, usePathname, useSegments } from 'expo-router';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Check from 'lucide-react-native/icons/check';
+import Square from 'lucide-react-native/icons/square';
+import Timer from 'lucide-react-native/icons/timer';
+import { use, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { findFirstAidGuide } from '../../content/library';
+import { Icon, type IconComponent } from '../../ui/icon';
+import { Column } from '../../ui/layout';
+import { SCREEN_MARGIN, type ColorName } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useStores } from '../stores-context';
+import { BeatPulse } from './beat-pulse';
+import { CareBarRow } from './care-bar-row';
+import type { MetronomeSession } from './metronome';
+import { openStepMode } from './open-step-mode';
+import { PinnedCareContext } from './pinned-care-context';
+import type { RunningTimer } from './running-timers';
+import { Stopwatch, TimerReading } from './stopwatch';
+import { useMetronomeText } from './use-metronome-text';
+
+function useOpenScreen(): (path: string) => void {
+  const segments: string[] = useSegments();
+  // iOS presents a screen that is pushed above a sheet as a sheet too.
+  return (path) => (segments.includes('(sheets)') ? router.dismissTo(path) : router.navigate(path));
 }
+
+/** Returns a function that opens the guide or, from within the guide, the step. */
+function useOpenGuide(guideId: string, stepOrder: number | undefined): () => void {
+  const openScreen = useOpenScreen();
+  const guidePath = `/first-aid/${guideId}`;
+  const isInGuide = [guidePath, `${guidePath}/steps`].includes(usePathname());
+  return () => (isInGuide ? openStepMode(guideId, stepOrder) : openScreen(guidePath));
+}
+
+interface RowActionProps {
+  label: string;
+  icon: IconComponent;
+  color: ColorName;
+  onPress: () => void;
+}
+
+function RowAction({ label, icon, color, onPress }: RowActionProps): ReactElement {
+  return (
+    <Touchable label={label} onPress={() => onPress()} style={styles.action}>
+      <Icon icon={icon} color={color} />
+    </Touchable>
+  );
+}
+
+function MetronomeRow({ session }: { session: MetronomeSession }): ReactElement {
+  const { metronome } = useStores().care;
+  const { instruction, swapPrompt } = useMetronomeText();
+  const step = findFirstAidGuide(session.guideId)?.steps.find((guideStep) => guideStep.metronome);
+  return (
+    <CareBarRow
+      title={`CPR: ${instruction}`}
+      reading={<Stopwatch startedAt={session.startedAt} />}
+      message={swapPrompt}
+      isUrgent={false}
+      label="Compression beat is running. Open the guide"
+      leading={<BeatPulse size={38} />}
+      action={
+        <RowAction
+          label="Stop the beat"
+          icon={Square}
+          color="onInstrument"
+          onPress={metronome.stopBeat}
+        />
+      }
+      onPress={useOpenGuide(session.guideId, step?.order)}
+    />
+  );
+}
+
+function TimerRow({ timer }: { timer: RunningTimer }): ReactElement {
+  const { timers } = useStores().care;
+  const { definition, isDue, isFromEarlierIncident } = timer;
+  const openScreen = useOpenScreen();
+  const openGuide = useOpenGuide(timer.guideId, timer.stepOrder);
+  const alertMessage = isDue ? definition.alert?.message : undefined;
+  const message = isFromEarlierIncident ? 'Is this the same emergency?' : alertMessage;
+  const destination = isFromEarlierIncident ? 'Open the care log' : 'Open the guide';
+  return (
+    <CareBarRow
+      title={definition.label}
+      reading={<TimerReading timer={timer} />}
+      message={message ?? null}
+      isUrgent={isDue}
+      label={`${definition.label}. ${message ?? 'Timer running.'} ${destination}`}
+      leading={<Icon icon={isDue ? BellRing : Timer} color={isDue ? 'onSignal' : 'signal'} />}
+      action={
+        isDue && (
+          <RowAction
+            label={`Dismiss timer: ${definition.label}`}
+            icon={Check}
+            color="onSignal"
+            onPress={() => timers.stopTimer(timer)}
+          />
+        )
+      }
+      onPress={isFromEarlierIncident ? () => openScreen('/handover') : openGuide}
+    />
+  );
+}
+
+/** The running metronome and timers, except those that the screen has pinned. */
+export function CareBar(): ReactElement | null {
+  const { metronome, timers } = useStores().care;
+  const pinned = use(PinnedCareContext);
+  const session = useStore(metronome.state, (state) =>
+    pinned.hasMetronome ? null : state.session,
+  );
+  const visibleTimers = useStore(timers.state, (state) => state.runningTimers).filter(
+    (timer) => timer.isFromEarlierIncident || timer.definition.id !== pinned.timerId,
+  );
+  if (!session && visibleTimers.length === 0) return null;
+  return (
+    <Column gap={4} style={styles.bar}>
+      {visibleTimers.map((timer) => (
+        <TimerRow key={timer.key} timer={timer} />
+      ))}
+      {session && <MetronomeRow session={session} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 6 },
+  action: { alignItems: 'center', justifyContent: 'center' },
+});

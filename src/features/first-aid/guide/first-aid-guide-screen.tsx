@@ -1,7 +1,9 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import Phone from 'lucide-react-native/icons/phone';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { openStepMode } from '../../../common/care/open-step-mode';
+import { PinnedCareContext } from '../../../common/care/pinned-care-context';
 import { GuideHeading } from '../../../common/guides/guide-heading';
 import { GuideLinks } from '../../../common/guides/guide-links';
 import { GuideStep } from '../../../common/guides/guide-step';
@@ -12,41 +14,64 @@ import { useUsageEvent } from '../../../common/usage/use-usage-event';
 import { findFirstAidGuide } from '../../../content/library';
 import type { FirstAidGuide } from '../../../content/schemas';
 import { Button } from '../../../ui/button';
-import { Column } from '../../../ui/layout';
+import { Column, Row } from '../../../ui/layout';
+import { useIsLargeText } from '../../../ui/theme';
+import { findMetronomeMode, MetronomePanel } from '../care-controls/metronome-panel';
+import { StepControls } from '../care-controls/step-controls';
+import { HandoverLink } from '../handover/handover-link';
 import { DoNotCard, FarFromHelpCard, GetHelpCard } from './advice-cards';
+import { CallEmergencyButton } from './call-emergency-button';
 import { SymptomList } from './symptom-list';
 
 function FirstAidGuideDetail({ guide }: { guide: FirstAidGuide }): ReactElement {
   useUsageEvent({ targetType: 'firstaid', targetId: guide.id });
+  // With large text the footer has room for one button only.
+  const isLargeText = useIsLargeText();
   const { tone } = SEVERITY_APPEARANCES[guide.severity];
-  const footer = (
+  const stepModeButton = (
     <Button
-      label="Call emergency"
-      icon={Phone}
-      variant="danger"
-      onPress={() => router.push('/emergency-contacts')}
+      label="Step by step"
+      variant="tonal"
+      style={!isLargeText && styles.footerButton}
+      onPress={() => openStepMode(guide.id)}
     />
   );
+  const footer = (
+    <>
+      {!isLargeText && <MetronomePanel guide={guide} />}
+      <Row style={styles.footerRow}>
+        {!isLargeText && stepModeButton}
+        <CallEmergencyButton style={styles.footerButton} />
+      </Row>
+    </>
+  );
   return (
-    <DetailScreen footer={footer}>
-      <Column gap={8}>
-        <GuideHeading guide={guide} />
-        <SymptomList symptoms={guide.symptoms} />
-      </Column>
-      <Column gap={24}>
-        <Column gap={16}>
-          {guide.steps.map((step) => (
-            <GuideStep key={step.order} step={step} tone={tone} />
-          ))}
+    <PinnedCareContext value={{ hasMetronome: !isLargeText && !!findMetronomeMode(guide) }}>
+      <DetailScreen footer={footer}>
+        <Column gap={8}>
+          <GuideHeading guide={guide} />
+          {isLargeText && <MetronomePanel guide={guide} />}
+          {isLargeText && stepModeButton}
+          <SymptomList symptoms={guide.symptoms} />
         </Column>
-        <Column gap={12}>
-          <DoNotCard guide={guide} />
-          <GetHelpCard guide={guide} />
-          <FarFromHelpCard guide={guide} />
+        <Column gap={24}>
+          <Column gap={16}>
+            {guide.steps.map((step) => (
+              <GuideStep key={step.order} step={step} tone={tone}>
+                <StepControls guideId={guide.id} step={step} />
+              </GuideStep>
+            ))}
+          </Column>
+          <Column gap={12}>
+            <DoNotCard guide={guide} />
+            <GetHelpCard guide={guide} />
+            <FarFromHelpCard guide={guide} />
+            <HandoverLink />
+          </Column>
+          <GuideLinks guide={guide} />
         </Column>
-        <GuideLinks guide={guide} />
-      </Column>
-    </DetailScreen>
+      </DetailScreen>
+    </PinnedCareContext>
   );
 }
 
@@ -55,3 +80,8 @@ export function FirstAidGuideScreen(): ReactElement {
   const guide = findFirstAidGuide(guideId);
   return guide ? <FirstAidGuideDetail guide={guide} /> : <NotFoundScreen />;
 }
+
+const styles = StyleSheet.create({
+  footerRow: { alignItems: 'stretch' },
+  footerButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10 },
+});

@@ -5,7 +5,9 @@ import { DisclaimerBanner } from '../../../common/disclaimer-banner';
 import { TabScreen } from '../../../common/screen/tab-screen';
 import { GuideSearch } from '../../../common/search/guide-search';
 import { SCREEN_MARGIN, useIsLargeText } from '../../../ui/theme';
+import { HandoverLink } from '../handover/handover-link';
 import { SeveritySections } from './severity-sections';
+import { TriageCard } from './triage-card';
 
 export function FirstAidListScreen(): ReactElement {
   // With large text, a fixed banner would leave no room for the list.
@@ -19,6 +21,8 @@ export function FirstAidListScreen(): ReactElement {
       )}
       <GuideSearch corpus="firstaid" label="Search a symptom or injury">
         {!isBannerFixed && <DisclaimerBanner />}
+        <TriageCard />
+        <HandoverLink />
         <SeveritySections />
       </GuideSearch>
     </TabScreen>

@@ -1,0 +1,92 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { logStorageFailure } from '../../database/log-storage-failure';
+
+const RETRY_INTERVAL_MS = 30_000;
+
+interface StorageSyncState {
+  isLoaded: boolean;
+  /** The latest attempt to load or save failed. */
+  hasFailed: boolean;
+}
+
+interface StorageSyncOptions {
+  /** The subject of logged failures. */
+  name: string;
+  /** Merges the stored data into memory. It succeeds once, before the first `save`. */
+  load(): Promise<void>;
+  /** Writes all of the data in memory. */
+  save(): Promise<void>;
+  /** Runs before each periodic retry. */
+  onRetry?(): void;
+}
+
+interface StorageSync {
+  state: StoreApi<StorageSyncState>;
+  markChanged(): void;
+  /** Loads and saves whatever is outstanding. */
+  synchronize(): void;
+  start(): () => void;
+}
+
+/** Write-behind persistence: memory is authoritative, and a failed save is retried periodically. */
+export function createStorageSync(options: StorageSyncOptions): StorageSync {
+  const state = createStore<StorageSyncState>(() => ({ isLoaded: false, hasFailed: false }));
+  let changeCount = 0;
+  let savedChangeCount = 0;
+  let queueTail = Promise.resolve();
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let isStarted = false;
+
+  async function loadAndSave(): Promise<void> {
+    if (!state.getState().isLoaded) {
+      await options.load();
+      state.setState({ isLoaded: true });
+    }
+    const savingChangeCount = changeCount;
+    if (savingChangeCount !== savedChangeCount) await options.save();
+    savedChangeCount = savingChangeCount;
+  }
+
+  async function runAttempt(): Promise<void> {
+    clearTimeout(retryTimer);
+    try {
+      await loadAndSave();
+      state.setState({ hasFailed: false });
+    } catch (error) {
+      if (!state.getState().hasFailed) logStorageFailure(options.name, error);
+      state.setState({ hasFailed: true });
+      if (isStarted && changeCount !== savedChangeCount) {
+        retryTimer = setTimeout(retryAttempt, RETRY_INTERVAL_MS);
+      }
+    }
+  }
+
+  function retryAttempt(): void {
+    options.onRetry?.();
+    synchronize();
+  }
+
+  function synchronize(): void {
+    queueTail = queueTail.then(runAttempt);
+  }
+
+  return {
+    state,
+    synchronize,
+    markChanged() {
+      changeCount += 1;
+      synchronize();
+    },
+    start() {
+      isStarted = true;
+      synchronize();
+      return () => {
+        isStarted = false;
+        clearTimeout(retryTimer);
+      };
+    },
+  };
+}
+
+export type StorageState = StoreApi<StorageSyncState>;

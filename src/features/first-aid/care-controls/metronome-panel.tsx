@@ -1,0 +1,126 @@
+import Metronome from 'lucide-react-native/icons/metronome';
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { BeatPulse } from '../../../common/care/beat-pulse';
+import type { MetronomeSession } from '../../../common/care/metronome';
+import { Stopwatch } from '../../../common/care/stopwatch';
+import { useMetronomeText } from '../../../common/care/use-metronome-text';
+import { useStores } from '../../../common/stores-context';
+import type { FirstAidGuide } from '../../../content/schemas';
+import { BEATS_PER_MINUTE, type MetronomeMode } from '../../../domain/care/metronome-timeline';
+import { IconButton } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { RADIUS, useColors } from '../../../ui/theme';
+import { Touchable } from '../../../ui/touchable';
+import { useAnnouncement } from '../../../ui/use-announcement';
+import { StartCard } from './start-card';
+
+const MODE_DESCRIPTIONS: Record<MetronomeMode, string> = {
+  continuous: `${BEATS_PER_MINUTE} a minute`,
+  cycles: '30:2, after 5 first breaths',
+};
+
+export function findMetronomeMode(guide: FirstAidGuide): MetronomeMode | undefined {
+  return guide.steps.find((step) => step.metronome)?.metronome;
+}
+
+function BreathPauseSwitch({ mode }: { mode: MetronomeMode }): ReactElement {
+  const colors = useColors();
+  const { metronome } = useStores().care;
+  const isOn = mode === 'cycles';
+  const color = isOn ? 'instrument' : 'onInstrument';
+  return (
+    <Touchable
+      role="switch"
+      label="30:2, pause for 2 breaths"
+      aria-checked={isOn}
+      onPress={() => metronome.setMode(isOn ? 'continuous' : 'cycles')}
+      style={[
+        styles.modeSwitch,
+        { borderColor: colors.onInstrument },
+        isOn && { backgroundColor: colors.onInstrument },
+      ]}
+    >
+      <Text variant="caption" color={color} isStrong>
+        30:2
+      </Text>
+      <Text variant="small" color={color}>
+        {isOn ? 'On' : 'Off'}
+      </Text>
+    </Touchable>
+  );
+}
+
+function RunningMetronome({ session }: { session: MetronomeSession }): ReactElement {
+  const { metronome } = useStores().care;
+  const { instruction, swapPrompt } = useMetronomeText();
+  const isSoundFailing = useStore(metronome.state, (state) => state.isSoundFailing);
+  const notice =
+    swapPrompt ?? (isSoundFailing ? 'No sound. Follow the pulse and vibration.' : null);
+  useAnnouncement(notice);
+  return (
+    <Card background="instrument" style={styles.panel}>
+      {notice ? (
+        <Text variant="caption" color="signal" isStrong isCentered>
+          {notice}
+        </Text>
+      ) : null}
+      <Row isWrapping>
+        <BeatPulse size={56} />
+        <Column style={styles.labels}>
+          <Text variant="heading" color="onInstrument">
+            {instruction}
+          </Text>
+          <Text variant="caption" color="onInstrument" isTabular>
+            <Stopwatch startedAt={session.startedAt} /> of CPR
+          </Text>
+        </Column>
+        <BreathPauseSwitch mode={session.mode} />
+        <IconButton
+          label="Stop the beat"
+          icon={Square}
+          variant="signal"
+          onPress={metronome.stopBeat}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+/** Renders nothing for a guide without a metronome step. */
+export function MetronomePanel({ guide }: { guide: FirstAidGuide }): ReactElement | null {
+  const { metronome } = useStores().care;
+  const session = useStore(metronome.state, (state) => state.session);
+  const defaultMode = findMetronomeMode(guide);
+  if (!defaultMode) return null;
+  if (session) return <RunningMetronome session={session} />;
+  return (
+    <StartCard
+      title="Compression beat"
+      subtitle={MODE_DESCRIPTIONS[defaultMode]}
+      label="Start the compression beat"
+      icon={Metronome}
+      tone="red"
+      actionIcon={Play}
+      onPress={() => metronome.startBeat(guide.id, defaultMode)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingVertical: 6, paddingLeft: 8, paddingRight: 10, gap: 2 },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: '30%' },
+  modeSwitch: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+    borderWidth: 1,
+    borderRadius: RADIUS.small,
+  },
+});

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { openStepMode } from '../../../common/care/open-step-mode';
+import { GUIDE_ICONS } from '../../../common/guides/guide-icons';
+import { listAnswers, type TriageNode, type TriageTarget } from '../../../content/triage';
+import { useServices } from '../../../services/services-context';
+import { Button } from '../../../ui/button';
+import { TouchableCard } from '../../../ui/card';
+import { IconTile } from '../../../ui/icon';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { useIsLargeText } from '../../../ui/theme';
+
+/** Each node is its own screen, so that the system's back gesture returns one question. */
+function openTarget(target: TriageTarget): void {
+  if ('nodeId' in target) router.navigate(`/triage/${target.nodeId}`);
+  else if (target.stepOrder) openStepMode(target.guideId, target.stepOrder);
+  else router.navigate(`/first-aid/${target.guideId}`);
+}
+
+export function TriageAnswers({ node }: { node: TriageNode }): ReactElement {
+  const { haptics } = useServices();
+  const isLargeText = useIsLargeText();
+  const answers = listAnswers(node);
+
+  function chooseAnswer(target: TriageTarget): void {
+    haptics.playEffect('selection');
+    openTarget(target);
+  }
+
+  if (node.type === 'choice') {
+    return (
+      <Column gap={8}>
+        {answers.map(({ label, icon, target }) => (
+          <TouchableCard
+            key={label}
+            label={label}
+            onPress={() => chooseAnswer(target)}
+            style={styles.option}
+          >
+            {icon && !isLargeText && <IconTile icon={GUIDE_ICONS[icon]} tone="green" />}
+            <Text variant="step" isStrong>
+              {label}
+            </Text>
+          </TouchableCard>
+        ))}
+      </Column>
+    );
+  }
+
+  // Yes and No look alike: which of them is the dangerous answer differs between questions.
+  return (
+    <Column gap={10}>
+      <Row gap={10}>
+        {answers.slice(0, 2).map(({ label, target }) => (
+          <TouchableCard
+            key={label}
+            label={label}
+            background="primary"
+            onPress={() => chooseAnswer(target)}
+            style={styles.mainAnswer}
+          >
+            <Text variant="title" color="onPrimary">
+              {label}
+            </Text>
+          </TouchableCard>
+        ))}
+      </Row>
+      {answers.slice(2).map(({ label, target }) => (
+        <Button
+          key={label}
+          label={label}
+          variant="secondary"
+          onPress={() => chooseAnswer(target)}
+        />
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 66, padding: 11 },
+  mainAnswer: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: 72 },
+});
