@@ -1,0 +1,14 @@
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import Siren from 'lucide-react-native/icons/siren';
+
+import type { IconComponent } from '../../ui/icon';
+import type { SignalTool } from './signal-state';
+
+export const SIGNAL_ICONS: Record<SignalTool, IconComponent> = {
+  flashlight: Flashlight,
+  strobe: Siren,
+  morse: RadioTower,
+  whistle: Megaphone,
+};
