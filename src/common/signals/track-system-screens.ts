@@ -44,9 +44,17 @@ export function trackSystemScreens(
     permissions: {
       ...permissions,
       requestPermission: (name) =>
-        trackScreen('permissionDialog', () => permissions.requestPermission(name), () => 'closed'),
+        trackScreen(
+          'permissionDialog',
+          () => permissions.requestPermission(name),
+          () => 'closed',
+        ),
       openAppSettings: () =>
-        trackScreen('external', () => permissions.openAppSettings(), () => 'launched'),
+        trackScreen(
+          'external',
+          () => permissions.openAppSettings(),
+          () => 'launched',
+        ),
     },
     photos: {
       takePhoto: () => trackScreen('camera', () => photos.takePhoto(), getPickerOutcome),

@@ -1,1 +1,1 @@
-export { SosHubScreen as default } from '../../../features/sos/sos-hub-screen';
+export { SosHubScreen as default } from '../../../features/sos/hub/sos-hub-screen';

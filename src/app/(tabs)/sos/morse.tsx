@@ -1,0 +1,1 @@
+export { MorseScreen as default } from '../../../features/sos/morse/morse-screen';

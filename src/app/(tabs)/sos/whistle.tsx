@@ -1,0 +1,1 @@
+export { WhistleScreen as default } from '../../../features/sos/distress/whistle-screen';

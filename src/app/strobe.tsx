@@ -1,0 +1,1 @@
+export { StrobeScreen as default } from '../features/sos/distress/strobe-screen';

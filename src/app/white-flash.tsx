@@ -1,0 +1,1 @@
+export { WhiteFlashScreen as default } from '../features/sos/white-flash-screen';

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MutedInstrumentText } from '../../../common/signals/instrument';
+import { PATTERN_NAMES } from '../../../common/signals/signal-text';
+import { useSignalActions } from '../../../common/signals/use-signal-actions';
+import { useSignalState } from '../../../common/signals/use-signal-state';
+import { useStores } from '../../../common/stores-context';
+import { CONTINUOUS_SOS } from '../../../domain/signals/distress-patterns';
+import { Card } from '../../../ui/card';
+import { Icon } from '../../../ui/icon';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { useIsLargeText } from '../../../ui/theme';
+import { Touchable } from '../../../ui/touchable';
+import { PatternMarks } from '../distress/pattern-marks';
+import { DISTRESS_TOOLS } from '../distress/use-distress-tool';
+import { StartStopButton } from '../start-stop-button';
+
+export function StrobeCard(): ReactElement {
+  const { signals } = useStores();
+  const { startLight, stopTools } = useSignalActions();
+  const isLargeText = useIsLargeText();
+  const isRunning = useSignalState((state) => state.light?.tool === 'strobe');
+  const patternId = useSignalState((state) => (isRunning ? state.distress.patternId : 'sos'));
+  const subtitle = isRunning ? `On: ${PATTERN_NAMES[patternId]}` : 'Flashes until you stop it';
+
+  function startContinuousSos(): void {
+    signals.updateDistress(CONTINUOUS_SOS);
+    startLight('strobe');
+    router.navigate('/strobe');
+  }
+
+  return (
+    <Card background="instrument" style={styles.card}>
+      <Column gap={10} style={!isLargeText && styles.row}>
+        <Touchable
+          label={`SOS strobe, ${subtitle}`}
+          accessibilityHint="Opens the patterns and options"
+          onPress={() => router.navigate('/strobe')}
+          style={!isLargeText && styles.flexible}
+        >
+          <Row gap={2}>
+            <Text variant="title" color="onInstrument">
+              SOS strobe
+            </Text>
+            <Icon icon={ChevronRight} color="onInstrument" />
+          </Row>
+          <MutedInstrumentText>{subtitle}</MutedInstrumentText>
+        </Touchable>
+        <StartStopButton
+          isRunning={isRunning}
+          onStart={startContinuousSos}
+          onStop={() => stopTools(DISTRESS_TOOLS)}
+          style={styles.button}
+        />
+      </Column>
+      <PatternMarks patternId={patternId} isRunning={isRunning} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 16, gap: 16 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  flexible: { flex: 1 },
+  button: { minWidth: 108 },
+});

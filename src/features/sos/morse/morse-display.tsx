@@ -1,0 +1,93 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MutedInstrumentText } from '../../../common/signals/instrument';
+import { SIGNAL_ICONS } from '../../../common/signals/signal-icons';
+import { useSignalState } from '../../../common/signals/use-signal-state';
+import { formatMorseSegments, type MorseCharacter } from '../../../domain/signals/morse-code';
+import { Card } from '../../../ui/card';
+import { Icon } from '../../../ui/icon';
+import { Text } from '../../../ui/text';
+import { MarkRow } from '../mark-row';
+
+const SPOKEN_SYMBOLS: Record<string, string> = {
+  '.': 'dot ',
+  '-': 'dash ',
+  ' ': ', ',
+  '/': 'space',
+  '?': 'unsupported',
+};
+
+interface MorseDisplayProps {
+  characters: MorseCharacter[];
+}
+
+function useSentCharacterIndex(): number | null {
+  return useSignalState((state) => state.morseStep?.characterIndex ?? null);
+}
+
+function CharacterMarks({ code }: { code: string }): ReactElement {
+  return <MarkRow code={code} progress={useSignalState((state) => state.morseStep)} />;
+}
+
+/** The character that is being sent; at rest, the one that will be sent first. */
+function CurrentCharacter({ characters }: MorseDisplayProps): ReactElement | null {
+  const index = useSentCharacterIndex() ?? characters.findIndex(({ code }) => code !== null);
+  const current = characters[index];
+  if (!current?.code) return null;
+  return (
+    <View aria-hidden style={styles.character}>
+      <Text variant="display" color="signal" isCentered>
+        {current.character}
+      </Text>
+      <CharacterMarks code={current.code} />
+    </View>
+  );
+}
+
+function MorseOutput({ characters }: MorseDisplayProps): ReactElement {
+  const segments = useMemo(() => formatMorseSegments(characters), [characters]);
+  const index = useSentCharacterIndex() ?? segments.length;
+  // A screen reader skips or abbreviates runs of punctuation.
+  const spokenCode = [...segments.join('')].map((symbol) => SPOKEN_SYMBOLS[symbol]).join('');
+  return (
+    <View accessible role="img" aria-label={`Morse code: ${spokenCode}`}>
+      <Text variant="large" color="onInstrument" isStrong isCentered style={styles.output}>
+        {segments.slice(0, index).join('')}
+        <Text variant="large" color="signal" isStrong>
+          {segments[index]}
+        </Text>
+        {segments.slice(index + 1).join('')}
+      </Text>
+    </View>
+  );
+}
+
+export function MorseDisplay({ characters }: MorseDisplayProps): ReactElement {
+  if (characters.length === 0) {
+    return (
+      <Card background="instrument" style={styles.card}>
+        <Icon icon={SIGNAL_ICONS.morse} color="signal" size={40} />
+        <MutedInstrumentText isCentered>Type a message or pick one above.</MutedInstrumentText>
+      </Card>
+    );
+  }
+  return (
+    <Card background="instrument" style={styles.card}>
+      <CurrentCharacter characters={characters} />
+      <MorseOutput characters={characters} />
+      {characters.some(({ code }) => code === null) && (
+        <MutedInstrumentText isCentered>
+          Characters marked ? have no Morse code and are not sent.
+        </MutedInstrumentText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, minHeight: 152, alignItems: 'center', justifyContent: 'center' },
+  character: { alignSelf: 'stretch', gap: 2 },
+  // Without the spacing, Inter joins consecutive hyphens into one line.
+  output: { letterSpacing: 2 },
+});

@@ -1,0 +1,30 @@
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { Button } from '../../ui/button';
+
+interface StartStopButtonProps {
+  isRunning: boolean;
+  startLabel?: string;
+  isDisabled?: boolean;
+  onStart: () => void;
+  onStop: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** One control for both actions, so that it keeps the screen reader's focus. */
+export function StartStopButton(props: StartStopButtonProps): ReactElement {
+  const { isRunning, startLabel = 'Start' } = props;
+  return (
+    <Button
+      variant="signal"
+      label={isRunning ? 'Stop' : startLabel}
+      icon={isRunning ? Square : Play}
+      isDisabled={props.isDisabled}
+      onPress={isRunning ? props.onStop : props.onStart}
+      style={props.style}
+    />
+  );
+}
