@@ -1,0 +1,22 @@
+import { expect } from '@playwright/test';
+
+import { test } from '../browser/preview-test';
+
+test('opens an illustrated guide from a misspelled search', async ({ preview }) => {
+  await preview.open();
+
+  await preview.enterText('Search guides', 'bowlien knot');
+  await preview.pressControl(/^Bowline/);
+
+  await expect(preview.getControl('Bowline', 'heading')).toBeVisible();
+  await expect(preview.getControl(/rope/i, 'img').first()).toBeVisible();
+});
+
+test('leads from a search in Guides to the first aid guide', async ({ preview }) => {
+  await preview.open();
+
+  await preview.enterText('Search guides', 'snake bite');
+  await preview.pressControl(/^Snakebite/);
+
+  await expect(preview.getControl('Call emergency')).toBeVisible();
+});
