@@ -1,11 +1,25 @@
 import { createContext, use } from 'react';
 
 import type { DatabaseClient } from './database-client';
+import type { MediaStore } from './media-store';
 
-export const DatabaseContext = createContext<DatabaseClient | null>(null);
+interface DatabaseContextValue {
+  client: DatabaseClient;
+  mediaStore: MediaStore;
+}
+
+export const DatabaseContext = createContext<DatabaseContextValue | null>(null);
+
+function useDatabaseContext(): DatabaseContextValue {
+  const value = use(DatabaseContext);
+  if (!value) throw new Error('DatabaseContext was read outside DatabaseProvider');
+  return value;
+}
 
 export function useDatabase(): DatabaseClient {
-  const database = use(DatabaseContext);
-  if (!database) throw new Error('useDatabase was called outside DatabaseProvider');
-  return database;
+  return useDatabaseContext().client;
+}
+
+export function useMediaStore(): MediaStore {
+  return useDatabaseContext().mediaStore;
 }

@@ -1,8 +1,11 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
+import { useServices } from '../services/services-context';
 import type { DatabaseClient } from './database-client';
 import { DatabaseContext } from './database-context';
+import { createMediaStore } from './media-store';
+import { startTripMaintenance } from './trip-maintenance';
 
 function createQueryClient(): QueryClient {
   // The default `networkMode` pauses offline. Data changes only through `DatabaseClient.write`.
@@ -18,7 +21,14 @@ interface DatabaseProviderProps {
 
 /** Refetches every query after each write and each successful open. */
 export function DatabaseProvider({ client, children }: DatabaseProviderProps): ReactElement {
+  const services = useServices();
   const [queryClient] = useState(createQueryClient);
+  const [value] = useState(() => ({
+    client,
+    mediaStore: createMediaStore(client, services.files),
+  }));
+
+  useEffect(() => startTripMaintenance(client, services), [client, services]);
 
   useEffect(() => {
     const invalidateQueries = (): void => void queryClient.invalidateQueries();
@@ -27,7 +37,7 @@ export function DatabaseProvider({ client, children }: DatabaseProviderProps): R
   }, [client, queryClient]);
 
   return (
-    <DatabaseContext value={client}>
+    <DatabaseContext value={value}>
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
     </DatabaseContext>
   );

@@ -1,7 +1,10 @@
 import * as v from 'valibot';
 
-import { TRIP_STATUSES, type Trip } from '../domain/trips/trip';
-import { selectFirstRow, type SqlExecutor } from './sql';
+import { TRIP_STATUSES, type Trip, type TripInput } from '../domain/trips/trip';
+import type { TripSummary } from '../domain/trips/trip-list';
+import { selectFirstRow, selectRows, type SqlExecutor } from './sql';
+
+export const TRIP_PAGE_SIZE = 20;
 
 const tripRowSchema = v.object({
   id: v.string(),
@@ -14,13 +17,110 @@ const tripRowSchema = v.object({
   createdAt: v.number(),
 });
 
+const summaryRowSchema = v.object({ ...tripRowSchema.entries, coverPath: v.nullable(v.string()) });
+
 const TRIP_COLUMNS = `id, title, start_date AS startDate, end_date AS endDate,
   expected_return_time AS expectedReturnTime, notes, status, created_at AS createdAt`;
 
-export function findActiveTrip(sql: SqlExecutor): Promise<Trip | null> {
+const SELECT_TRIPS = `SELECT ${TRIP_COLUMNS} FROM trips`;
+
+const SELECT_SUMMARIES = `SELECT ${TRIP_COLUMNS},
+  (SELECT file_path FROM trip_entries WHERE trip_id = trips.id AND kind = 'photo'
+   ORDER BY created_at DESC, id DESC LIMIT 1) AS coverPath
+  FROM trips`;
+
+export function findTrip(sql: SqlExecutor, tripId: string): Promise<Trip | null> {
+  return selectFirstRow(sql, tripRowSchema, `${SELECT_TRIPS} WHERE id = ?`, [tripId]);
+}
+
+export function findActiveTrip(sql: SqlExecutor): Promise<TripSummary | null> {
+  return selectFirstRow(sql, summaryRowSchema, `${SELECT_SUMMARIES} WHERE status = 'active'`);
+}
+
+/** The planned trip that started last, among those whose dates include `today`. */
+export function findDueTrip(sql: SqlExecutor, today: string): Promise<Trip | null> {
   return selectFirstRow(
     sql,
     tripRowSchema,
-    `SELECT ${TRIP_COLUMNS} FROM trips WHERE status = 'active'`,
+    `${SELECT_TRIPS}
+     WHERE status = 'planned' AND start_date <= ? AND (end_date IS NULL OR end_date >= ?)
+     ORDER BY start_date DESC, created_at DESC LIMIT 1`,
+    [today, today],
   );
+}
+
+/** The planned and ended trips that follow `previousTrip`, latest start date first. */
+export function listTripPage(sql: SqlExecutor, previousTrip: Trip | null): Promise<TripSummary[]> {
+  const cursorCondition = previousTrip ? 'AND (start_date, created_at, id) < (?, ?, ?)' : '';
+  return selectRows(
+    sql,
+    summaryRowSchema,
+    `${SELECT_SUMMARIES} WHERE status <> 'active' ${cursorCondition}
+     ORDER BY start_date DESC, created_at DESC, id DESC LIMIT ${TRIP_PAGE_SIZE}`,
+    previousTrip ? [previousTrip.startDate, previousTrip.createdAt, previousTrip.id] : [],
+  );
+}
+
+export async function insertTrip(
+  sql: SqlExecutor,
+  tripId: string,
+  input: TripInput,
+  now: number,
+): Promise<void> {
+  await sql.execute(
+    `INSERT INTO trips
+       (id, title, start_date, end_date, expected_return_time, notes, status, created_at)
+     VALUES (?, ?, ?, ?, ?, ?, 'planned', ?)`,
+    [
+      tripId,
+      input.title,
+      input.startDate,
+      input.endDate,
+      input.expectedReturnTime,
+      input.notes,
+      now,
+    ],
+  );
+}
+
+export async function updateTrip(
+  sql: SqlExecutor,
+  tripId: string,
+  input: TripInput,
+): Promise<void> {
+  await sql.execute(
+    `UPDATE trips SET title = ?, start_date = ?, end_date = ?, expected_return_time = ?, notes = ?
+     WHERE id = ?`,
+    [input.title, input.startDate, input.endDate, input.expectedReturnTime, input.notes, tripId],
+  );
+}
+
+/** An empty end date becomes `today`, or the start date when that is later. */
+export async function endTrip(sql: SqlExecutor, tripId: string, today: string): Promise<void> {
+  await sql.execute(
+    `UPDATE trips SET status = 'ended', end_date = coalesce(end_date, max(start_date, ?))
+     WHERE id = ?`,
+    [today, tripId],
+  );
+}
+
+/** Ends any other active trip. */
+export async function activateTrip(sql: SqlExecutor, tripId: string, today: string): Promise<void> {
+  if (!(await findTrip(sql, tripId))) throw new Error(`Unknown tripId "${tripId}"`);
+  const activeTrip = await findActiveTrip(sql);
+  if (activeTrip && activeTrip.id !== tripId) await endTrip(sql, activeTrip.id, today);
+  await sql.execute(`UPDATE trips SET status = 'active' WHERE id = ?`, [tripId]);
+}
+
+/** Resolves to whether a trip was activated. It never ends a trip, which needs confirmation. */
+export async function activateDueTrip(sql: SqlExecutor, today: string): Promise<boolean> {
+  const dueTrip = await findDueTrip(sql, today);
+  if (!dueTrip || (await findActiveTrip(sql))) return false;
+  await activateTrip(sql, dueTrip.id, today);
+  return true;
+}
+
+/** Cascades to the trip's entries and usage events. `deleteOrphanFiles` then removes its files. */
+export async function deleteTrip(sql: SqlExecutor, tripId: string): Promise<void> {
+  await sql.execute('DELETE FROM trips WHERE id = ?', [tripId]);
 }

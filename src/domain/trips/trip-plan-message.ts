@@ -1,0 +1,31 @@
+import type { TripInput } from './trip';
+import { formatExpectedReturn, formatFullDate } from './trip-text';
+
+/** Above the longest generated message, whose notes have up to 2,000 characters. */
+export const MAX_TRIP_PLAN_CHARACTERS = 4000;
+
+const OVERDUE_ACTION =
+  'try to call me. If you cannot reach me, call the emergency services where I am travelling, say that I am overdue, and give them this plan.';
+
+function describeReturn(trip: TripInput): string[] {
+  // The reader may be in another time zone and use another clock format.
+  const expectedReturn = formatExpectedReturn(trip, true);
+  if (expectedReturn) return [`Expected back: ${expectedReturn} (local time on the trip)`];
+  return trip.endDate === null ? [] : [`Expected back: ${formatFullDate(trip.endDate)}`];
+}
+
+/** The plan without the trip's notes. It holds nothing from the trip's log. */
+export function buildTripPlanMessage(trip: TripInput): string {
+  const deadline = trip.endDate === null ? 'when we agreed' : 'by then';
+  return [
+    `My trip plan: ${trip.title}`,
+    `Leaving: ${formatFullDate(trip.startDate)}`,
+    ...describeReturn(trip),
+    '',
+    `If you have not heard from me ${deadline}, ${OVERDUE_ACTION}`,
+  ].join('\n');
+}
+
+export function formatNotesParagraph(notes: string): string {
+  return `\n\nNotes: ${notes}`;
+}
