@@ -1,0 +1,60 @@
+import { expect } from '@playwright/test';
+
+import { test } from '../browser/preview-test';
+
+const settings = { cameraPermission: 'granted' } as const;
+
+test('the strobe keeps running on another tab and stops from the bar', async ({ preview }) => {
+  await preview.open({ url: '/sos' });
+  await preview.pressControl('Start');
+  await preview.pressSystemButton('Allow');
+  await expect(preview.getText('Signalling until you stop it')).toBeVisible();
+  await preview.pressControl('Back');
+  await preview.pressTab('First Aid');
+  expect(await preview.getDeviceState()).toMatchObject({ isCameraSessionOpen: true });
+
+  await preview.pressControl('Stop strobe');
+
+  expect(await preview.getDeviceState()).toMatchObject({ isCameraSessionOpen: false });
+});
+
+test('the bar opens the whistle from a sheet, with the hub below it', async ({ preview }) => {
+  await preview.open({ url: '/strobe', settings });
+  await preview.pressControl('Start');
+  await preview.pressControl('Whistle in step', 'switch');
+  await preview.pressControl('Back');
+  await preview.pressTab('SOS');
+  await preview.pressControl('Flashlight', 'switch');
+  await preview.pressControl('Flashlight', 'switch');
+  await preview.pressTab('Guides');
+  await preview.pressControl('Share help');
+
+  await preview.pressControl('Whistle on');
+  await expect(preview.getControl('Whistle', 'heading')).toBeVisible();
+  await preview.pressControl('Back');
+
+  await expect(preview.getControl('SOS', 'heading')).toBeVisible();
+});
+
+test('a denied camera leads to the white flash', async ({ preview }) => {
+  await preview.open({ url: '/sos' });
+  await preview.pressControl('Start');
+  await preview.pressSystemButton("Don't allow");
+  await expect(preview.getText('Flashlight unavailable').last()).toBeVisible();
+
+  await preview.pressControl('Use white screen');
+
+  await expect(preview.getControl('White screen', 'img')).toBeVisible();
+  expect(await preview.getDeviceState()).toMatchObject({ fullBrightnessCount: 1 });
+});
+
+test('Morse plays a typed message once', async ({ preview }) => {
+  await preview.open({ url: '/sos/morse', settings });
+  await preview.enterText('Message', 'ok');
+  await expect(preview.getText('--- -.-')).toBeVisible();
+
+  await preview.pressControl('Play');
+
+  await expect(preview.getControl('Stop')).toBeVisible();
+  await expect(preview.getControl('Play')).toBeVisible({ timeout: 15_000 });
+});
