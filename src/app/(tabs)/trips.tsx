@@ -1,1 +1,1 @@
-export { TripsScreen as default } from '../../features/trips/trips-screen';
+export { TripsScreen as default } from '../../features/trips/list/trips-screen';

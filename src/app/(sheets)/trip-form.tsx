@@ -1,0 +1,1 @@
+export { TripFormSheet as default } from '../../features/trips/forms/trip-form-sheet';

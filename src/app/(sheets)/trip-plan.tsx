@@ -1,0 +1,1 @@
+export { TripPlanSheet as default } from '../../features/trips/forms/trip-plan-sheet';

@@ -1,0 +1,79 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Mic from 'lucide-react-native/icons/mic';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon, type IconComponent } from '../../../ui/icon';
+import { Row } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { RADIUS, useColors } from '../../../ui/theme';
+import { Touchable } from '../../../ui/touchable';
+
+/** Three tools share the width, so their labels grow less than the body's text. */
+const LABEL_MAX_FONT_SCALE = 1.4;
+
+interface ToolButtonProps {
+  label: string;
+  icon: IconComponent;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+function ToolButton({ label, icon, isDisabled, onPress }: ToolButtonProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Touchable
+      label={label}
+      isDisabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.tool, { backgroundColor: colors.primaryMuted }]}
+    >
+      <Icon icon={icon} color="primary" size={22} />
+      <Text
+        variant="caption"
+        color="primary"
+        isStrong
+        isCentered
+        maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface EntryToolbarProps {
+  isMicrophoneDenied: boolean;
+  onAddNote: () => void;
+  onRecordVoice: () => void;
+  onAddPhoto: () => void;
+}
+
+export function EntryToolbar(props: EntryToolbarProps): ReactElement {
+  const { isMicrophoneDenied } = props;
+  return (
+    <Row style={styles.toolbar}>
+      <ToolButton label="Add note" icon={Pencil} onPress={props.onAddNote} />
+      <ToolButton
+        label="Record voice"
+        icon={isMicrophoneDenied ? MicOff : Mic}
+        isDisabled={isMicrophoneDenied}
+        onPress={props.onRecordVoice}
+      />
+      <ToolButton label="Add photo" icon={Camera} onPress={props.onAddPhoto} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { alignItems: 'stretch' },
+  tool: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 3,
+    paddingVertical: 8,
+    borderRadius: RADIUS.control,
+  },
+});

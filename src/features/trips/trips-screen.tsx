@@ -1,7 +1,0 @@
-import type { ReactElement } from 'react';
-
-import { TabScreen } from '../../common/screen/tab-screen';
-
-export function TripsScreen(): ReactElement {
-  return <TabScreen title="Trips">{null}</TabScreen>;
-}
