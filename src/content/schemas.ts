@@ -48,7 +48,7 @@ const guideEntries = {
   order: v.number(),
   title: requiredTextSchema,
   summary: v.string(),
-  /** Search terms that are not displayed in the guide. */
+  /** Search terms. A result displays the one that matched. */
   keywords: textListSchema,
   relatedGuideIds: textListSchema,
 };

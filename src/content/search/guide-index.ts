@@ -4,7 +4,7 @@ import { foldText } from '../../domain/fold-text';
 import { CAMPING_GUIDES, FIRST_AID_GUIDES, isFirstAidGuide } from '../library';
 import type { Guide } from '../schemas';
 import { createDictionary, type Dictionary } from './spelling';
-import { isStopWord, listPairTerms, listTerms, splitWords } from './terms';
+import { getPhrase, isStopWord, listPairTerms, listTerms, splitWords } from './terms';
 
 const FIELD_NAMES = ['title', 'signs', 'keywords', 'steps', 'advice'] as const;
 
@@ -29,7 +29,7 @@ export interface Passage {
 export interface IndexedGuide {
   guide: Guide;
   passages: Passage[];
-  /** The most prominent field of each passage, by the passage's space-separated terms. */
+  /** The most prominent field of each passage, by its `getPhrase` key. */
   fieldsByPhrase: Map<string, FieldName>;
   /** The folded title, summary and steps, one a line. */
   literalText: string;
@@ -84,8 +84,8 @@ function addGuide(index: GuideIndex, guide: Guide): void {
       const words = splitWords(foldedText);
       const terms = listTerms(words);
       passages.push({ fieldName, text, foldedText, terms: [...new Set(terms)] });
-      const phrase = terms.join(' ');
-      if (phrase && !fieldsByPhrase.has(phrase)) fieldsByPhrase.set(phrase, fieldName);
+      const phrase = getPhrase(words);
+      if (!fieldsByPhrase.has(phrase)) fieldsByPhrase.set(phrase, fieldName);
       terms.forEach((term) => index.terms.add(term));
       documentTerms.push(...terms);
       if (!isDescriptive) continue;

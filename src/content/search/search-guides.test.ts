@@ -36,6 +36,7 @@ test.each([
   ['a split compound', 'nose bleed', 'fa-nosebleed'],
   ['a joined compound', 'heartattack', 'fa-heart-attack'],
   ['an unfinished word', 'anaphyl', 'fa-anaphylaxis'],
+  ['stop words alone', 'What do I do?', 'fa-check-person'],
   ['a short word', 'burn', 'fa-burns'],
 ])('ranks the right guide first for %s: "%s"', (_description, query, expectedId) => {
   expect(listIds(query)[0]).toBe(expectedId);

@@ -4,7 +4,7 @@ import type { Guide } from '../schemas';
 import { FIELD_BOOSTS, type FieldName, type GuideIndex, type IndexedGuide } from './guide-index';
 import { getMatchReason } from './match-reason';
 import { getQueryTerms } from './query-terms';
-import { listTerms, splitWords } from './terms';
+import { getPhrase, splitWords } from './terms';
 
 export type Corpus = 'camping' | 'firstaid';
 
@@ -49,8 +49,8 @@ function rankGuides(
     boostTerm: (term) => termWeights.get(term) ?? 0,
   });
   const scores = new Map<number, number>(results.map((result) => [result.id, result.score]));
-  const bestScore = results[0]?.score ?? 0;
-  const phrase = listTerms(splitWords(foldedQuery)).join(' ');
+  const bestScore = results[0]?.score ?? 1;
+  const phrase = getPhrase(splitWords(foldedQuery));
 
   return index.guides
     .map((indexedGuide, documentId) => {

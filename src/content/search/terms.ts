@@ -49,3 +49,8 @@ export function listTerms(words: readonly string[]): string[] {
 export function listPairTerms(terms: readonly string[]): string[] {
   return terms.slice(1).map((term, index) => [term, terms[index]].sort().join('+'));
 }
+
+/** The key for comparing whole texts. A text of stop words, such as "what do i do", keeps them. */
+export function getPhrase(words: readonly string[]): string {
+  return listTerms(words).join(' ') || words.join(' ');
+}
