@@ -105,6 +105,13 @@ describe('locale', () => {
     expect(createLocaleService().getRegionCode()).toBe(expectedCode);
   });
 
+  test("accepts a region equal to the language's only on iOS, where it is always a setting", () => {
+    const locale = { regionCode: 'US', languageRegionCode: 'US' };
+    jest.mocked(getLocales).mockReturnValue([locale] as never);
+
+    expect(createLocaleService().getRegionCode()).toBe(IS_IOS ? 'US' : null);
+  });
+
   test('reads the time zone', () => {
     expect(createLocaleService().getTimeZone()).toBe('Europe/Oslo');
   });

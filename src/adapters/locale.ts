@@ -1,4 +1,5 @@
 import { getCalendars, getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
 
 import type { LocaleService } from '../services/locale';
 
@@ -13,8 +14,10 @@ export function createLocaleService(): LocaleService {
     getTimeZone: () => getCalendars()[0].timeZone,
 
     getRegionCode() {
+      const { regionCode, languageRegionCode } = getLocales()[0];
+      // Without a separate region setting, Android repeats the language's region: `en-US` gives US.
+      if (Platform.OS === 'android' && regionCode === languageRegionCode) return null;
       // The region can also be empty or a UN M49 area such as "419".
-      const { regionCode } = getLocales()[0];
       return regionCode !== null && ALPHA_2_PATTERN.test(regionCode) ? regionCode : null;
     },
 
