@@ -51,7 +51,15 @@ async function attemptRequest(
   }
 }
 
-async function requestPosition(permissions: PermissionService): Promise<PositionResult> {
+/** On iOS, the library resolves with the system's cached fix until a newer one exists. */
+function isRepeatedFix(result: PositionResult, previousMeasuredAt: number | null): boolean {
+  return result.status === 'found' && result.fix.measuredAt === previousMeasuredAt;
+}
+
+async function requestPosition(
+  permissions: PermissionService,
+  previousMeasuredAt: number | null,
+): Promise<PositionResult> {
   const deadlineMs = performance.now() + POSITION_TIMEOUT_MS;
 
   // `getCurrentPosition` prompts for a missing permission; with high accuracy, for the precise one.
@@ -62,7 +70,7 @@ async function requestPosition(permissions: PermissionService): Promise<Position
     // The library treats a timeout of 0 as no timeout.
     const remainingMs = Math.max(1, Math.ceil(deadlineMs - performance.now()));
     const result = await attemptRequest(status === 'granted', remainingMs);
-    if (result) return result;
+    if (result && !isRepeatedFix(result, previousMeasuredAt)) return result;
     await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
   }
   return TIMEOUT_RESULT;
@@ -70,10 +78,14 @@ async function requestPosition(permissions: PermissionService): Promise<Position
 
 export function createLocationService(permissions: PermissionService): LocationService {
   let pendingResult: Promise<PositionResult> | null = null;
+  let previousMeasuredAt: number | null = null;
 
   async function runSharedRequest(): Promise<PositionResult> {
     try {
-      return await resolveWithin(requestPosition(permissions), POSITION_TIMEOUT_MS, TIMEOUT_RESULT);
+      const request = requestPosition(permissions, previousMeasuredAt);
+      const result = await resolveWithin(request, POSITION_TIMEOUT_MS, TIMEOUT_RESULT);
+      if (result.status === 'found') previousMeasuredAt = result.fix.measuredAt;
+      return result;
     } catch (error) {
       logFailure('requestPosition', error);
       return TIMEOUT_RESULT;

@@ -129,6 +129,7 @@ describe('location', () => {
     time: 1_800_000_000_000.4,
     ...(IS_IOS && { verticalAccuracy: 12 }),
   };
+  const NEWER_LOCATION = { ...NATIVE_LOCATION, time: 1_800_000_060_000 };
 
   async function getPosition(status: PermissionStatus = 'granted') {
     const result = createLocationService(createFixedPermissions(status)).getPosition();
@@ -175,6 +176,7 @@ describe('location', () => {
     const location = createLocationService(createFixedPermissions('granted'));
 
     await Promise.all([location.getPosition(), location.getPosition()]);
+    getCurrentPosition.mockResolvedValue(NEWER_LOCATION);
     await location.getPosition();
 
     expect(getCurrentPosition).toHaveBeenCalledTimes(2);
@@ -188,6 +190,28 @@ describe('location', () => {
     getCurrentPosition.mockRejectedValueOnce(createNativeError(code));
 
     expect(await getPosition()).toMatchObject({ status });
+  });
+
+  test('keeps requesting while the library repeats the previous fix', async () => {
+    const location = createLocationService(createFixedPermissions('granted'));
+    await location.getPosition();
+
+    const result = location.getPosition();
+    await jest.advanceTimersByTimeAsync(10_000);
+    getCurrentPosition.mockResolvedValue(NEWER_LOCATION);
+    await jest.advanceTimersByTimeAsync(1_000);
+
+    expect(await result).toMatchObject({ fix: { measuredAt: NEWER_LOCATION.time } });
+  });
+
+  test('times out when no newer fix follows the previous one', async () => {
+    const location = createLocationService(createFixedPermissions('granted'));
+    await location.getPosition();
+
+    const result = location.getPosition();
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(await result).toEqual({ status: 'timeout' });
   });
 
   test('never returns coordinates that are marked invalid', async () => {
