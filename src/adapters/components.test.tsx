@@ -159,9 +159,10 @@ describe('date picker', () => {
   const openDialog = jest.mocked(DateTimePickerAndroid.open);
   const onChange = jest.fn();
   const onClose = jest.fn();
+  const pickerProps = { value: VALUE, accentColor: '#1E5A43', onChange, onClose };
 
   function renderPicker(mode: 'date' | 'time') {
-    render(<DatePicker mode={mode} value={VALUE} onChange={onChange} onClose={onClose} />);
+    render(<DatePicker {...pickerProps} mode={mode} />);
     return IS_IOS ? queryNativeView('DateTimePicker').props : openDialog.mock.lastCall[0];
   }
 
@@ -179,6 +180,10 @@ describe('date picker', () => {
   });
 
   if (IS_IOS) {
+    test('tints the calendar with accentColor', () => {
+      expect(renderPicker('date').accentColor).toBe('#1E5A43');
+    });
+
     test('stays open while the month wheel turns', () => {
       renderPicker('date').onValueChange({}, new Date(2027, 6, 1));
 
@@ -199,9 +204,7 @@ describe('date picker', () => {
     test('calls the latest handler without reopening the dialog', () => {
       const dialog = renderPicker('date');
       const latestOnChange = jest.fn();
-      screen.rerender(
-        <DatePicker mode="date" value={VALUE} onChange={latestOnChange} onClose={onClose} />,
-      );
+      screen.rerender(<DatePicker {...pickerProps} mode="date" onChange={latestOnChange} />);
 
       dialog.onValueChange({}, VALUE);
 

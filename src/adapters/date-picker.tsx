@@ -8,7 +8,7 @@ import { logRejection } from './utils/log-failure';
 
 /** UIDatePicker follows the device's clock format by itself. */
 function InlineDatePicker(props: DatePickerProps): ReactElement {
-  const { mode, value, minimumDate, onChange, onClose } = props;
+  const { mode, value, minimumDate, accentColor, onChange, onClose } = props;
   const colorScheme = useColorScheme();
 
   function handleValueChange(_event: unknown, selectedValue: Date): void {
@@ -23,6 +23,7 @@ function InlineDatePicker(props: DatePickerProps): ReactElement {
       display={mode === 'date' ? 'inline' : 'spinner'}
       value={value}
       minimumDate={minimumDate}
+      accentColor={accentColor}
       themeVariant={colorScheme === 'dark' ? 'dark' : 'light'}
       onValueChange={handleValueChange}
     />

@@ -12,6 +12,7 @@ import { Field, useFieldBoxStyle, type FieldProps } from './field';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
+import { useColors } from './theme';
 import { Touchable } from './touchable';
 
 interface DateFieldProps extends FieldProps {
@@ -28,6 +29,7 @@ interface DateFieldProps extends FieldProps {
 export function DateField(props: DateFieldProps): ReactElement {
   const { label, mode, value, defaultValue, onChange, onClear } = props;
   const { datePicker, locale } = useServices();
+  const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
   const boxStyle = useFieldBoxStyle(isOpen, Boolean(props.error));
 
@@ -72,6 +74,7 @@ export function DateField(props: DateFieldProps): ReactElement {
           mode={mode}
           value={value ?? defaultValue}
           minimumDate={props.minimumDate}
+          accentColor={colors.primary}
           onChange={onChange}
           onClose={() => setIsOpen(false)}
         />
