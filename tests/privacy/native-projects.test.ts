@@ -21,6 +21,10 @@ beforeAll(async () => {
 
 afterAll(() => fs.rmSync(projects.directory, { recursive: true }));
 
+test("no deep link opens the router's built-in sitemap", () => {
+  expect(projects.routerOptions.sitemap).toBe(false);
+});
+
 describe('Android', () => {
   const GOOGLE_SDK_PATTERN = /com\.google\.(android\.(gms|play)|mlkit|firebase)|camera-mlkit/;
   const readAppManifest = (sourceSet: string) =>
@@ -106,6 +110,10 @@ describe('Android', () => {
     const camera = projects.androidLibraries.find(({ name }) => name === 'expo-camera');
 
     expect(camera?.isPrebuilt).toBe(false);
+  });
+
+  test("burnt's Android project, whose script needs Gradle 7, is not linked", () => {
+    expect(projects.androidLibraries.map(({ name }) => name)).not.toContain('burnt');
   });
 
   test('the Gradle properties keep those configurations out of the release', () => {

@@ -18,6 +18,8 @@ export interface NativeProjects {
   directory: string;
   androidLibraries: AndroidLibrary[];
   iosPackageDirectories: string[];
+  /** The options that expo-router reads at run time. */
+  routerOptions: { sitemap?: boolean };
 }
 
 async function runExpoTool(directory: string, tool: string, args: string[]): Promise<string> {
@@ -87,10 +89,12 @@ export async function generateNativeProjects(): Promise<NativeProjects> {
     'junction',
   );
 
-  const [androidLibraries, iosPackageDirectories] = await Promise.all([
+  const [androidLibraries, iosPackageDirectories, configJson] = await Promise.all([
     listAndroidLibraries(PROJECT_DIRECTORY),
     listIosPackageDirectories(PROJECT_DIRECTORY),
+    runExpoTool(PROJECT_DIRECTORY, 'cli', ['config', '--type', 'public', '--json']),
     runExpoTool(directory, 'cli', ['prebuild', '--no-install']),
   ]);
-  return { directory, androidLibraries, iosPackageDirectories };
+  const routerOptions = JSON.parse(configJson).extra.router;
+  return { directory, androidLibraries, iosPackageDirectories, routerOptions };
 }
