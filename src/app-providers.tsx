@@ -23,7 +23,8 @@ export function AppProviders(props: AppProvidersProps): ReactElement {
         <StoresContext value={stores}>
           <GestureHandlerRootView>
             <services.torch.TorchHost />
-            <KeyboardProvider>{props.children}</KeyboardProvider>
+            {/* Preloading can flash the iOS keyboard over the first screen. */}
+            <KeyboardProvider preload={false}>{props.children}</KeyboardProvider>
           </GestureHandlerRootView>
         </StoresContext>
       </DatabaseProvider>

@@ -2,7 +2,7 @@ import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { RADIUS, useColors } from '../../ui/theme';
+import { RADIUS } from '../../ui/theme';
 import { renderInErrorBoundary } from '../screen/screen-error-boundary';
 
 /** The routes in this group are presented as sheets. */
@@ -20,13 +20,13 @@ const SHEET_OPTIONS: NativeStackNavigationOptions =
     : { presentation: 'modal', animation: 'slide_from_bottom' };
 
 export function StackLayout(): ReactElement {
-  const colors = useColors();
   return (
     <Stack
       screenLayout={renderInErrorBoundary}
       screenOptions={({ route }) => ({
         headerShown: false,
-        contentStyle: { backgroundColor: colors.background },
+        // From iOS 26, a swipe anywhere goes back by default, and competes with sliders.
+        fullScreenGestureEnabled: false,
         ...(route.name.startsWith(SHEET_GROUP_PREFIX) && SHEET_OPTIONS),
       })}
     />

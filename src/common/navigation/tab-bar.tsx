@@ -5,7 +5,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import Route from 'lucide-react-native/icons/route';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
@@ -23,6 +23,10 @@ export const TABS = [
 /** Five labels share a 320-point screen. */
 const LABEL_MAX_FONT_SCALE = 1.15;
 
+// VoiceOver announces a tab only inside a container with the tab bar trait, which no `role` sets.
+const BAR_ROLE_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const colors = useColors();
   const selectedRouteName = state.routes[state.index]?.name;
@@ -36,7 +40,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View
-      role="tablist"
+      {...BAR_ROLE_PROPS}
+      // View flattening would otherwise mount the tabs outside this container.
+      collapsable={false}
       style={[
         styles.bar,
         { paddingBottom: insets.bottom, backgroundColor: colors.surface },

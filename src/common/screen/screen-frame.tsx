@@ -33,8 +33,11 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const bottomInset = useIsInsideTabs() ? 0 : insets.bottom;
   const [dockHeight, setDockHeight] = useState(0);
-  const dockHeightAboveKeyboard = isFooterAboveKeyboard ? dockHeight - bottomInset : 0;
   const bottomPadding = footer ? Math.max(bottomInset, FOOTER_PADDING) : bottomInset;
+  // The keyboard covers a fixed dock whole, and only the safe area padding of a dock above it.
+  const coveredDockHeight = isFooterAboveKeyboard
+    ? Math.max(0, bottomPadding - FOOTER_PADDING)
+    : dockHeight;
 
   return (
     // An iOS form sheet resizes a scroll view that is its direct child; this view stays between.
@@ -47,8 +50,8 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
         <KeyboardAwareScrollView
           style={styles.fill}
           contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.body]}
-          bottomOffset={dockHeightAboveKeyboard + FOCUSED_FIELD_MARGIN}
-          extraKeyboardSpace={isFooterAboveKeyboard ? -bottomInset : -dockHeight}
+          bottomOffset={dockHeight - coveredDockHeight + FOCUSED_FIELD_MARGIN}
+          extraKeyboardSpace={-coveredDockHeight}
           keyboardShouldPersistTaps="handled"
         >
           {props.children}
@@ -58,7 +61,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
       )}
       <KeyboardStickyView
         enabled={isFooterAboveKeyboard}
-        offset={{ opened: bottomPadding - FOOTER_PADDING }}
+        offset={{ opened: coveredDockHeight }}
         onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)}
         style={{ paddingBottom: bottomPadding, backgroundColor: colors.background }}
       >

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
@@ -13,6 +14,11 @@ import { ScreenFrame, type ScreenContentProps } from './screen-frame';
 /** An iOS sheet starts below the status bar and needs room for its grabber only. */
 const IOS_GRABBER_HEIGHT = 14;
 
+/** Before iOS 26, a full-height sheet puts the status bar on a black backdrop. */
+function hasBlackBackdrop(): boolean {
+  return Platform.OS === 'ios' && Number.parseInt(Platform.Version, 10) < 26;
+}
+
 interface SheetScreenProps extends ScreenContentProps {
   title: string;
 }
@@ -22,6 +28,7 @@ export function SheetScreen({ title, ...content }: SheetScreenProps): ReactEleme
   const insets = useSafeAreaInsets();
   const header = (
     <Row style={styles.header}>
+      {hasBlackBackdrop() && <StatusBar style="light" />}
       <Text variant="largeTitle" role="heading" style={styles.title}>
         {title}
       </Text>
