@@ -11,7 +11,7 @@ const MAX_EDGE_PIXELS = 2048;
 // iOS decodes every selected photo at full size, concurrently.
 const MAX_SELECTION_COUNT = 10;
 
-// A quality below 1 forces re-encoding, which drops the metadata, including the GPS position.
+// A quality below 1 requests re-encoding, which drops the GPS position. See `PhotoService`.
 const PHOTO_OPTIONS = {
   mediaType: 'photo',
   quality: 0.8,

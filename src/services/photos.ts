@@ -5,7 +5,10 @@ export type PhotoResult =
   | { status: 'cameraUnavailable' }
   | { status: 'failed' };
 
-/** Results are downscaled JPEG files without metadata. */
+/**
+ * Results are downscaled, re-encoded image files without a GPS position. A GIF on iOS and an image
+ * that Android cannot decode keep their original bytes, with any metadata.
+ */
 export interface PhotoService {
   /** The caller obtains the camera permission first. */
   takePhoto(): Promise<PhotoResult>;
