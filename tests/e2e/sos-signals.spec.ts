@@ -19,13 +19,11 @@ test('the strobe keeps running on another tab and stops from the bar', async ({ 
 });
 
 test('the bar opens the whistle from a sheet, with the hub below it', async ({ preview }) => {
-  await preview.open({ url: '/strobe', settings });
-  await preview.pressControl('Start');
-  await preview.pressControl('Whistle in step', 'switch');
-  await preview.pressControl('Back');
+  await preview.open({ settings });
   await preview.pressTab('SOS');
-  await preview.pressControl('Flashlight', 'switch');
-  await preview.pressControl('Flashlight', 'switch');
+  await preview.pressControl('Whistle');
+  await preview.pressControl('Start');
+  await preview.pressControl('Back');
   await preview.pressTab('Guides');
   await preview.pressControl('Share help');
 
@@ -42,7 +40,7 @@ test('a denied camera leads to the white flash', async ({ preview }) => {
   await preview.pressSystemButton("Don't allow");
   await expect(preview.getText('Flashlight unavailable').last()).toBeVisible();
 
-  await preview.pressControl('Use white screen');
+  await preview.pressControl('Use screen');
 
   await expect(preview.getControl('White screen', 'img')).toBeVisible();
   expect(await preview.getDeviceState()).toMatchObject({ fullBrightnessCount: 1 });

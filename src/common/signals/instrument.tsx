@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconComponent } from '../../ui/icon';
 import { Text } from '../../ui/text';
-import { DARK_COLORS, RADIUS } from '../../ui/theme';
+import { DARK_COLORS, RADIUS, TARGET_SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 /** Docked controls do not scroll, so their text grows less than the body's. */
@@ -20,12 +20,14 @@ interface InstrumentButtonProps {
   icon?: IconComponent;
   /** Amber on a dark ground; `isFilled` inverts that for the main action. */
   isFilled?: boolean;
+  /** The size of a primary action. */
+  isTall?: boolean;
   onPress: () => void;
 }
 
-/** A compact button for a surface that is dark in both themes. */
+/** A button for a surface that is dark in both themes. */
 export function InstrumentButton(props: InstrumentButtonProps): ReactElement {
-  const { label, icon: Glyph, isFilled } = props;
+  const { label, icon: Glyph, isFilled, isTall } = props;
   const color = isFilled ? 'onSignal' : 'signal';
   return (
     <Touchable
@@ -33,9 +35,14 @@ export function InstrumentButton(props: InstrumentButtonProps): ReactElement {
       onPress={() => props.onPress()}
       style={styles.target}
     >
-      <View style={[styles.button, isFilled && styles.filled]}>
-        {Glyph && <Glyph aria-hidden color={DARK_COLORS[color]} size={16} />}
-        <Text variant="caption" color={color} isStrong maxFontSizeMultiplier={DOCK_MAX_FONT_SCALE}>
+      <View style={[styles.button, isFilled && styles.filled, isTall && styles.tall]}>
+        {Glyph && <Glyph aria-hidden color={DARK_COLORS[color]} size={isTall ? 20 : 16} />}
+        <Text
+          variant={isTall ? 'step' : 'caption'}
+          color={color}
+          isStrong
+          maxFontSizeMultiplier={DOCK_MAX_FONT_SCALE}
+        >
           {label}
         </Text>
       </View>
@@ -55,6 +62,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: RADIUS.small,
     backgroundColor: DARK_COLORS.seriousMuted,
+  },
+  tall: {
+    minHeight: TARGET_SIZE.primary,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: DARK_COLORS.signal,
   },
   filled: { backgroundColor: DARK_COLORS.signal },
 });

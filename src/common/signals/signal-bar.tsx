@@ -38,7 +38,12 @@ function RunningRow({ tools, mainTool }: RunningRowProps): ReactElement {
         style={styles.status}
       >
         <Icon icon={SIGNAL_ICONS[mainTool]} color="signal" />
-        <Text color="onInstrument" isStrong maxFontSizeMultiplier={DOCK_MAX_FONT_SCALE}>
+        <Text
+          variant="caption"
+          color="onInstrument"
+          isStrong
+          maxFontSizeMultiplier={DOCK_MAX_FONT_SCALE}
+        >
           {toolNames} on
         </Text>
       </Touchable>

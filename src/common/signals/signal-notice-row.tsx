@@ -40,12 +40,18 @@ function useNoticeActions(kind: SignalNoticeKind): NoticeAction[] {
   const torchFailure = useSignalState((state) => state.torchFailure);
   const isDistressRunning = useSignalState(selectIsDistressRunning);
 
+  function openSettings(): void {
+    // The notice would be wrong on return, once the permission is granted.
+    signals.dismissNotice('torchFailure');
+    void permissions.openAppSettings();
+  }
+
   if (torchFailure) {
     const { tool, reason } = torchFailure;
     return [
-      { label: 'Use white screen', onPress: () => startLight(tool, 'screen') },
+      { label: 'Use screen', onPress: () => startLight(tool, 'screen') },
       reason === 'permissionDenied'
-        ? { label: 'Settings', onPress: () => void permissions.openAppSettings() }
+        ? { label: 'Settings', onPress: openSettings }
         : { label: 'Try again', onPress: () => startLight(tool) },
     ];
   }
@@ -69,7 +75,11 @@ export function SignalNoticeRow({ notice }: { notice: SignalNotice }): ReactElem
   return (
     <Column style={styles.notice}>
       <Row gap={0}>
-        <Row isFlexible gap={10} style={styles.content}>
+        <Row
+          isFlexible
+          gap={10}
+          style={[styles.content, !areActionsInline && styles.multilineContent]}
+        >
           {!isLargeText && <Icon icon={NOTICE_ICONS[notice.kind]} color="signal" />}
           <Column isFlexible gap={1}>
             <Text
@@ -108,6 +118,7 @@ export function SignalNoticeRow({ notice }: { notice: SignalNotice }): ReactElem
 const styles = StyleSheet.create({
   notice: { paddingLeft: 14 },
   content: { paddingVertical: 8, paddingRight: 6 },
+  multilineContent: { alignItems: 'flex-start', paddingTop: 12, paddingBottom: 6 },
   dismiss: { alignItems: 'center', justifyContent: 'center' },
   topAligned: { alignSelf: 'flex-start' },
   actions: { rowGap: 0, paddingBottom: 6 },

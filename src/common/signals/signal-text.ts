@@ -23,7 +23,7 @@ const TOOL_NAMES: Record<SignalTool, string> = {
 };
 
 const TORCH_FAILURE_MESSAGES = {
-  permissionDenied: 'The light is part of the camera, and camera access is off.',
+  permissionDenied: 'It needs camera access, which is off.',
   cameraUnavailable: 'It may be missing, or in use by another app.',
 };
 
@@ -47,7 +47,7 @@ export function selectNotice(state: SignalState): SignalNotice | null {
     return { kind: 'torchFailure', title: 'Flashlight unavailable', message };
   }
   if (state.hasWhistleFailed) {
-    const message = 'The phone cannot play it now. A call may be using the speaker.';
+    const message = 'A call may be using the speaker.';
     return { kind: 'whistleFailure', title: 'Whistle unavailable', message };
   }
   const interruptedTools = selectInterruptedTools(state);

@@ -71,3 +71,17 @@ export function formatMorseSegments(characters: MorseCharacter[]): string[] {
     return `${index === 0 ? '' : separator}${code ?? UNSUPPORTED_MARKER}`;
   });
 }
+
+/**
+ * Replaces a leading space with a line break wherever a line would exceed `maxLineLength`. Left to
+ * itself, text layout breaks after any hyphen, which makes one code read as two.
+ */
+export function wrapMorseSegments(segments: string[], maxLineLength: number): string[] {
+  let lineLength = 0;
+  return segments.map((segment) => {
+    lineLength += segment.length;
+    if (lineLength <= maxLineLength) return segment;
+    lineLength = segment.length - 1;
+    return `\n${segment.slice(1)}`;
+  });
+}

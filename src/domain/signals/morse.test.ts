@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 
-import { encodeMorse, formatMorseSegments, hasPlayableCharacter } from './morse-code';
+import {
+  encodeMorse,
+  formatMorseSegments,
+  hasPlayableCharacter,
+  wrapMorseSegments,
+} from './morse-code';
 import { buildMorseTimeline } from './morse-timeline';
 
 const PROPERTY_OPTIONS = { seed: 1677, numRuns: 200 };
@@ -44,6 +49,12 @@ describe('encoding', () => {
 
   test.each(['', '  ', '救命'])('finds nothing playable in %j', (text) => {
     expect(hasPlayableCharacter(encodeMorse(text))).toBe(false);
+  });
+
+  test('breaks lines only between codes', () => {
+    const segments = formatMorseSegments(encodeMorse('SOS 10'));
+
+    expect(wrapMorseSegments(segments, 12).join('')).toBe('... --- ...\n/ .----\n-----');
   });
 
   test('never throws on arbitrary text', () => {

@@ -90,7 +90,7 @@ describe('white flash', () => {
     await switchFlashlightOn();
     expect(screen.getByText('Flashlight unavailable')).toBeOnTheScreen();
 
-    await pressControl('Use white screen');
+    await pressControl('Use screen');
 
     expect(screen.getByRole('img', { name: 'White screen' })).toHaveStyle({
       backgroundColor: '#FFFFFF',
@@ -120,7 +120,7 @@ describe('white flash', () => {
   test('closes at the end of a Morse message', async () => {
     const app = await renderSos('/sos/morse');
     await pressControl('OK');
-    await pressControl('Flash the screen');
+    await pressControl('Flash screen');
     expect(app.getPathname()).toBe('/white-flash');
 
     await advanceTime(5_000);

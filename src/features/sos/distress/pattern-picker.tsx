@@ -54,7 +54,7 @@ export function PatternPicker(): ReactElement {
 const styles = StyleSheet.create({
   track: { padding: 3, borderRadius: RADIUS.control, backgroundColor: DARK_COLORS.background },
   row: { flexDirection: 'row' },
-  flexible: { flex: 1 },
+  flexible: { flexGrow: 1 },
   option: {
     justifyContent: 'center',
     paddingHorizontal: 4,

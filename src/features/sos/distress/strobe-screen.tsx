@@ -1,15 +1,17 @@
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
+import Play from 'lucide-react-native/icons/play';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import Square from 'lucide-react-native/icons/square';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { InstrumentButton } from '../../../common/signals/instrument';
 import { SIGNAL_ICONS } from '../../../common/signals/signal-icons';
 import { useSignalState } from '../../../common/signals/use-signal-state';
 import { useStores } from '../../../common/stores-context';
 import { Column } from '../../../ui/layout';
 import { SCREEN_MARGIN } from '../../../ui/theme';
 import { NightScreen } from '../night-screen';
-import { StartStopButton } from '../start-stop-button';
 import { DistressDisplay } from './distress-display';
 import { formatRestDuration } from './pattern-details';
 import { PatternPicker } from './pattern-picker';
@@ -27,11 +29,19 @@ export function StrobeScreen(): ReactElement {
   const { isRunning, isPaired, setPaired, start, stop } = useDistressTool('strobe');
   const [bodyHeight, setBodyHeight] = useState(0);
 
+  // A filled button would be the brightest area of the screen for as long as the signal runs.
+  const footer = (
+    <InstrumentButton
+      label={isRunning ? 'Stop' : 'Start'}
+      icon={isRunning ? Square : Play}
+      isFilled={!isRunning}
+      isTall
+      onPress={isRunning ? stop : start}
+    />
+  );
+
   return (
-    <NightScreen
-      tools={isRunning ? DISTRESS_TOOLS : []}
-      footer={<StartStopButton isRunning={isRunning} onStart={start} onStop={stop} />}
-    >
+    <NightScreen tools={isRunning ? DISTRESS_TOOLS : []} footer={footer}>
       <StrobeHeader />
       <ScrollView
         indicatorStyle="white"
@@ -61,7 +71,7 @@ export function StrobeScreen(): ReactElement {
           />
           <StrobeOption
             icon={Smartphone}
-            title="Flash the screen"
+            title="Flash screen"
             subtitle="If no light comes on"
             onPress={() => start('screen')}
           />
@@ -72,5 +82,5 @@ export function StrobeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  body: { flexGrow: 1, gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
+  body: { flexGrow: 1, gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
 });

@@ -53,7 +53,7 @@ function Tools({ runningTools }: { runningTools: SignalTool[] }): ReactElement {
           icon: SIGNAL_ICONS.whistle,
           tone: 'red',
           title: 'Whistle',
-          subtitle: runningTools.includes('whistle') ? 'Sounding' : 'Loud distress call',
+          subtitle: runningTools.includes('whistle') ? 'Sounding' : 'Sound an alarm',
           onPress: () => router.navigate('/sos/whistle'),
         },
       ]}

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,8 +9,7 @@ import { useSignalState } from '../../../common/signals/use-signal-state';
 import { useStores } from '../../../common/stores-context';
 import { CONTINUOUS_SOS } from '../../../domain/signals/distress-patterns';
 import { Card } from '../../../ui/card';
-import { Icon } from '../../../ui/icon';
-import { Column, Row } from '../../../ui/layout';
+import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useIsLargeText } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
@@ -42,12 +40,9 @@ export function StrobeCard(): ReactElement {
           onPress={() => router.navigate('/strobe')}
           style={!isLargeText && styles.flexible}
         >
-          <Row gap={2}>
-            <Text variant="title" color="onInstrument">
-              SOS strobe
-            </Text>
-            <Icon icon={ChevronRight} color="onInstrument" />
-          </Row>
+          <Text variant="title" color="onInstrument">
+            SOS strobe
+          </Text>
           <MutedInstrumentText>{subtitle}</MutedInstrumentText>
         </Touchable>
         <StartStopButton

@@ -1,19 +1,29 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MutedInstrumentText } from '../../../common/signals/instrument';
 import { SIGNAL_ICONS } from '../../../common/signals/signal-icons';
 import { useSignalState } from '../../../common/signals/use-signal-state';
-import { formatMorseSegments, type MorseCharacter } from '../../../domain/signals/morse-code';
+import {
+  formatMorseSegments,
+  wrapMorseSegments,
+  type MorseCharacter,
+} from '../../../domain/signals/morse-code';
 import { Card } from '../../../ui/card';
 import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
+import { useIsLargeText } from '../../../ui/theme';
 import { MarkRow } from '../mark-row';
+
+/** The symbols that fit one line of a 320-point screen. */
+const LINE_LENGTH = { normal: 22, largeText: 15 };
+const OUTPUT_MAX_FONT_SCALE = 1.4;
 
 const SPOKEN_SYMBOLS: Record<string, string> = {
   '.': 'dot ',
   '-': 'dash ',
   ' ': ', ',
+  '\n': ', ',
   '/': 'space',
   '?': 'unsupported',
 };
@@ -46,15 +56,23 @@ function CurrentCharacter({ characters }: MorseDisplayProps): ReactElement | nul
 }
 
 function MorseOutput({ characters }: MorseDisplayProps): ReactElement {
-  const segments = useMemo(() => formatMorseSegments(characters), [characters]);
+  const lineLength = useIsLargeText() ? LINE_LENGTH.largeText : LINE_LENGTH.normal;
+  const segments = wrapMorseSegments(formatMorseSegments(characters), lineLength);
   const index = useSentCharacterIndex() ?? segments.length;
   // A screen reader skips or abbreviates runs of punctuation.
   const spokenCode = [...segments.join('')].map((symbol) => SPOKEN_SYMBOLS[symbol]).join('');
   return (
     <View accessible role="img" aria-label={`Morse code: ${spokenCode}`}>
-      <Text variant="large" color="onInstrument" isStrong isCentered style={styles.output}>
+      <Text
+        maxFontSizeMultiplier={OUTPUT_MAX_FONT_SCALE}
+        variant="large"
+        color="onInstrument"
+        isStrong
+        isCentered
+        style={styles.output}
+      >
         {segments.slice(0, index).join('')}
-        <Text variant="large" color="signal" isStrong>
+        <Text maxFontSizeMultiplier={OUTPUT_MAX_FONT_SCALE} variant="large" color="signal" isStrong>
           {segments[index]}
         </Text>
         {segments.slice(index + 1).join('')}
@@ -87,7 +105,7 @@ export function MorseDisplay({ characters }: MorseDisplayProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, minHeight: 152, alignItems: 'center', justifyContent: 'center' },
-  character: { alignSelf: 'stretch', gap: 2 },
-  // Without the spacing, Inter joins consecutive hyphens into one line.
+  character: { alignSelf: 'stretch', gap: 6, paddingBottom: 4 },
+  // The spacing keeps consecutive hyphens countable.
   output: { letterSpacing: 2 },
 });

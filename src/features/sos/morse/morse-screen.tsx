@@ -1,6 +1,5 @@
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useMemo, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import { DetailScreen } from '../../../common/screen/detail-screen';
 import { ScreenToolsContext } from '../../../common/signals/signal-bar';
@@ -12,11 +11,12 @@ import { encodeMorse, hasPlayableCharacter } from '../../../domain/signals/morse
 import { MORSE_MAX_CHARACTERS } from '../../../domain/signals/morse-timeline';
 import { Button } from '../../../ui/button';
 import { Chip } from '../../../ui/chip';
-import { Column, Row } from '../../../ui/layout';
+import { Column } from '../../../ui/layout';
 import { ListGroup } from '../../../ui/list';
 import { SwitchRow } from '../../../ui/switch-row';
 import { Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
+import { SCREEN_MARGIN, useIsLargeText } from '../../../ui/theme';
 import { StartStopButton } from '../start-stop-button';
 import { MorseDisplay } from './morse-display';
 import { SpeedSlider } from './speed-slider';
@@ -24,12 +24,29 @@ import { SpeedSlider } from './speed-slider';
 const PRESET_MESSAGES = ['SOS', 'HELP', 'NEED WATER', 'OK'];
 const MORSE_TOOLS: SignalTool[] = ['morse'];
 
+function PresetMessages({ onSelect }: { onSelect: (text: string) => void }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.presets}
+      contentContainerStyle={styles.presetsContent}
+    >
+      {PRESET_MESSAGES.map((text) => (
+        <Chip key={text} label={text} onPress={() => onSelect(text)} />
+      ))}
+    </ScrollView>
+  );
+}
+
 export function MorseScreen(): ReactElement {
   const { signals } = useStores();
   const { startLight, stopTools } = useSignalActions();
   const { text, unitDurationMs, isRepeating } = useSignalState((state) => state.morse);
   const isRunning = useSignalState((state) => state.light?.tool === 'morse');
   const characters = useMemo(() => encodeMorse(text), [text]);
+  const isLargeText = useIsLargeText();
   const isPlayable = hasPlayableCharacter(characters);
 
   function playMessage(output: Light['output']): void {
@@ -56,7 +73,7 @@ export function MorseScreen(): ReactElement {
           </Text>
           <TextField
             label="Message"
-            placeholder="Letters and numbers"
+            placeholder="Type here"
             value={text}
             onChangeText={(newText) => signals.updateMorse({ text: newText })}
             maxCharacters={MORSE_MAX_CHARACTERS}
@@ -66,15 +83,7 @@ export function MorseScreen(): ReactElement {
             autoCorrect={false}
             returnKeyType="done"
           />
-          <Row isWrapping gap={6}>
-            {PRESET_MESSAGES.map((preset) => (
-              <Chip
-                key={preset}
-                label={preset}
-                onPress={() => signals.updateMorse({ text: preset })}
-              />
-            ))}
-          </Row>
+          <PresetMessages onSelect={(preset) => signals.updateMorse({ text: preset })} />
         </Column>
         <MorseDisplay characters={characters} />
         <Column gap={4}>
@@ -82,23 +91,32 @@ export function MorseScreen(): ReactElement {
             unitDurationMs={unitDurationMs}
             onChange={(durationMs) => signals.updateMorse({ unitDurationMs: durationMs })}
           />
-          <ListGroup>
-            <SwitchRow
-              title="Repeat"
-              isOn={isRepeating}
-              onChange={(isOn) => signals.updateMorse({ isRepeating: isOn })}
+          <Column gap={10} style={!isLargeText && styles.options}>
+            <Column isFlexible={!isLargeText}>
+              <ListGroup>
+                <SwitchRow
+                  title="Repeat"
+                  isOn={isRepeating}
+                  onChange={(isOn) => signals.updateMorse({ isRepeating: isOn })}
+                />
+              </ListGroup>
+            </Column>
+            <Button
+              variant="secondary"
+              label="Flash screen"
+              isCompact
+              isDisabled={!isPlayable}
+              onPress={() => playMessage('screen')}
             />
-          </ListGroup>
+          </Column>
         </Column>
-        <Button
-          variant="secondary"
-          icon={Smartphone}
-          label="Flash the screen"
-          isCompact
-          isDisabled={!isPlayable}
-          onPress={() => playMessage('screen')}
-        />
       </DetailScreen>
     </ScreenToolsContext>
   );
 }
+
+const styles = StyleSheet.create({
+  presets: { marginHorizontal: -SCREEN_MARGIN },
+  presetsContent: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
+  options: { flexDirection: 'row' },
+});
