@@ -16,6 +16,8 @@ export interface LocationState {
   permission: PermissionStatus | null;
   /** The last fix, held in memory only. It outlives a failed request. */
   fix: PositionFix | null;
+  /** Epoch milliseconds at which `fix` arrived. */
+  receivedAt: number;
   /** Why the latest request failed. */
   failure: 'locationOff' | 'timeout' | null;
 }
@@ -40,7 +42,12 @@ function getRequestDelayMs({ permission, fix, failure }: LocationState): number 
 }
 
 export function createLocationStore({ appState, location, permissions }: Services): LocationStore {
-  const store = createStore<LocationState>(() => ({ permission: null, fix: null, failure: null }));
+  const store = createStore<LocationState>(() => ({
+    permission: null,
+    fix: null,
+    receivedAt: 0,
+    failure: null,
+  }));
   let consumerCount = 0;
   let isRequestPending = false;
   let refreshTimer: ReturnType<typeof setTimeout> | undefined;
@@ -71,9 +78,13 @@ export function createLocationStore({ appState, location, permissions }: Service
     isRequestPending = false;
 
     if (!isAllowed(store.getState().permission)) return;
-    if (result.status === 'found') store.setState({ fix: result.fix, failure: null });
-    else if (result.status === 'permissionDenied') setPermission('blocked');
-    else store.setState({ failure: result.status });
+    if (result.status === 'found') {
+      store.setState({ fix: result.fix, receivedAt: Date.now(), failure: null });
+    } else if (result.status === 'permissionDenied') {
+      setPermission('blocked');
+    } else {
+      store.setState({ failure: result.status });
+    }
 
     if (isFixNeeded()) refreshTimer = setTimeout(requestFix, getRequestDelayMs(store.getState()));
   }

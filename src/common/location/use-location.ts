@@ -33,7 +33,8 @@ function getStatus({ permission, failure }: LocationState): LocationStatus {
 export function useLocation(isEnabled = true): CurrentLocation {
   const { location } = useStores();
   const state = useStore(location);
-  const now = useNow(CLOCK_INTERVAL_MS);
+  // A fix can arrive between two ticks of the clock.
+  const now = Math.max(useNow(CLOCK_INTERVAL_MS), state.receivedAt);
   useFocusEffect(
     useCallback(() => (isEnabled ? location.requestUpdates() : undefined), [location, isEnabled]),
   );

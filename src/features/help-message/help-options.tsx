@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { SITUATIONS } from '../../domain/help-message/help-message';
 import { Chip } from '../../ui/chip';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/segmented-control';
 import type { HelpDraft } from './use-help-draft';
 
@@ -22,15 +23,20 @@ export function HelpOptions({ draft }: { draft: HelpDraft }): ReactElement {
       />
       <Row isWrapping role="group" aria-label="Situation">
         {SITUATIONS.map((situation) => (
-          <Chip
-            key={situation}
-            role="checkbox"
-            label={situation}
-            isSelected={draft.input.situations.includes(situation)}
-            onPress={() => draft.toggleSituation(situation)}
-          />
+          <Column key={situation} style={styles.chip}>
+            <Chip
+              role="checkbox"
+              label={situation}
+              isSelected={draft.input.situations.includes(situation)}
+              onPress={() => draft.toggleSituation(situation)}
+            />
+          </Column>
         ))}
       </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1 },
+});

@@ -2,14 +2,19 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { formatFixQuality, isFixStale } from '../../domain/fix-quality';
-import { containsCoordinates } from '../../domain/help-message/message-edit';
+import { containsCoordinates, isLocationOutdated } from '../../domain/help-message/message-edit';
+import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { FieldError } from '../../ui/field';
 import { IconTile, type IconComponent } from '../../ui/icon';
+import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list';
 import { SwitchRow } from '../../ui/switch-row';
 import type { Tone } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/use-announcement';
 import type { HelpDraft } from './use-help-draft';
 
 interface SwitchContent {
@@ -37,9 +42,24 @@ function getSwitchContent({ location, isLocationOn, edit }: HelpDraft): SwitchCo
   return {
     icon: LocateFixed,
     tone: location.isApproximate || isFixStale(addedFix, now) ? 'amber' : 'green',
-    title: location.isApproximate ? 'Approximate location added' : 'Location added',
+    title: location.isApproximate ? 'Rough location added' : 'Location added',
     message: formatFixQuality(addedFix, now),
   };
+}
+
+/** A fix enters an edited message only through this button. */
+function LocationOffer({ draft }: { draft: HelpDraft }): ReactElement {
+  useAnnouncement('A new position is ready to add');
+  return (
+    <Column gap={8} style={styles.offer}>
+      <Button
+        label={containsCoordinates(draft.text) ? 'Update location' : 'Insert location'}
+        isCompact
+        onPress={draft.insertCurrentLocation}
+      />
+      {draft.isInsertionRefused && <FieldError message="Shorten your message to make room." />}
+    </Column>
+  );
 }
 
 /** The tap that requests the permission, and then the switch that removes the position. */
@@ -63,6 +83,7 @@ export function LocationOption({ draft }: { draft: HelpDraft }): ReactElement {
     );
   }
 
+  const { edit, input } = draft;
   const { icon, tone, title, message } = getSwitchContent(draft);
   return (
     <Card isFlush>
@@ -73,6 +94,11 @@ export function LocationOption({ draft }: { draft: HelpDraft }): ReactElement {
         isOn={draft.isLocationOn}
         onChange={draft.switchLocation}
       />
+      {edit && input.fix && isLocationOutdated(edit, input.fix) && <LocationOffer draft={draft} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  offer: { paddingHorizontal: 12, paddingBottom: 12 },
+});

@@ -13,7 +13,7 @@ export function MessageField({ draft }: { draft: HelpDraft }): ReactElement {
     <TextField
       label="Message"
       note={draft.edit ? 'Edited' : 'Tap to edit'}
-      hint="Check in your messaging app that it went through."
+      hint="After sending, check that it went through."
       value={draft.text}
       onChangeText={draft.editText}
       maxCharacters={MAX_MESSAGE_CHARACTERS}

@@ -4,13 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { useDiscardConfirmation } from '../../common/forms/use-discard-confirmation';
 import { SheetScreen } from '../../common/screen/sheet-screen';
 import { useContacts } from '../../database/contact-hooks';
-import { sortRecipients } from '../../domain/help-message/recipients';
 import { Button } from '../../ui/button';
 import { useIsLargeText } from '../../ui/theme';
-import { EditNotices } from './edit-notices';
 import { HelpOptions } from './help-options';
 import { LocationOption } from './location-option';
 import { MessageField } from './message-field';
+import { RebuildNotice } from './rebuild-notice';
 import { RecipientPicker } from './recipient-picker';
 import { SecondaryActions } from './secondary-actions';
 import { SendFailureBanner } from './send-failure-banner';
@@ -21,7 +20,7 @@ import { useSendActions } from './use-send-actions';
 export function ShareHelpSheet(): ReactElement {
   const draft = useHelpDraft();
   const { failure, shareMessage, textContact, copyMessage } = useSendActions(draft);
-  const recipients = sortRecipients(useContacts().data ?? []);
+  const recipients = useContacts().data ?? [];
   const [isChoosingContact, setIsChoosingContact] = useState(false);
   const isLargeText = useIsLargeText();
   useDiscardConfirmation(draft.edit !== null);
@@ -66,7 +65,7 @@ export function ShareHelpSheet(): ReactElement {
     <SheetScreen title="Share help" footer={footer}>
       <HelpOptions draft={draft} />
       <LocationOption draft={draft} />
-      {draft.edit && <EditNotices draft={draft} edit={draft.edit} />}
+      <RebuildNotice draft={draft} />
       <MessageField draft={draft} />
       {isLargeText && secondaryActions}
     </SheetScreen>

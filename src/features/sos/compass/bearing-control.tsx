@@ -7,7 +7,7 @@ import { useServices } from '../../../services/services-context';
 import { Button } from '../../../ui/button';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { RADIUS, TARGET_SIZE, useColors } from '../../../ui/theme';
+import { RADIUS, TARGET_SIZE, useColors, useIsLargeText } from '../../../ui/theme';
 import type { CompassStore } from './compass-store';
 import { formatBearing, formatTurn, type NorthReference } from './compass-text';
 
@@ -24,7 +24,7 @@ function TurnInstruction(props: { compass: CompassStore; bearingDegrees: number 
     degrees === null ? 'No heading yet' : formatTurn(degrees, props.bearingDegrees),
   );
   return (
-    <Text variant="heading" color="onSignal" isTabular maxFontSizeMultiplier={1.2}>
+    <Text variant="heading" color="onSignal" isTabular>
       {instruction}
     </Text>
   );
@@ -35,6 +35,7 @@ export function BearingControl(props: BearingControlProps): ReactElement {
   const { compass, north, bearingDegrees, onChange } = props;
   const { haptics } = useServices();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const hasHeading = useStore(compass, (state) => state.magneticHeadingDegrees !== null);
 
   function changeBearing(degrees: number | null): void {
@@ -53,10 +54,10 @@ export function BearingControl(props: BearingControlProps): ReactElement {
     );
   }
   return (
-    <Row style={[styles.bar, { backgroundColor: colors.signal }]}>
+    <Row style={[styles.bar, isLargeText && styles.stacked, { backgroundColor: colors.signal }]}>
       <Column style={styles.text}>
         <TurnInstruction compass={compass} bearingDegrees={bearingDegrees} />
-        <Text variant="caption" color="onSignal" maxFontSizeMultiplier={1.2}>
+        <Text variant="caption" color="onSignal">
           Holding {formatBearing(bearingDegrees, north)}
         </Text>
       </Column>
@@ -71,5 +72,6 @@ const styles = StyleSheet.create({
     padding: 4,
     borderRadius: RADIUS.card,
   },
-  text: { flex: 1, paddingLeft: 12 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  text: { flexGrow: 1, paddingLeft: 12 },
 });

@@ -6,10 +6,12 @@ import { DetailScreen } from '../../../common/screen/detail-screen';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { IconTile } from '../../../ui/icon';
+import { useIsLargeText } from '../../../ui/theme';
 
 const FIND_NORTH_GUIDE_ID = 'camp-find-north';
 
 export function CompassUnavailable(): ReactElement {
+  const isLargeText = useIsLargeText();
   const footer = (
     <Button
       label="How to find north"
@@ -19,7 +21,7 @@ export function CompassUnavailable(): ReactElement {
   return (
     <DetailScreen footer={footer}>
       <EmptyState
-        image={<IconTile icon={Compass} tone="amber" size={88} isRound />}
+        image={!isLargeText && <IconTile icon={Compass} tone="amber" size={88} isRound />}
         title="Compass not available on this device"
         message="You can still find north from the sun or the stars."
       />

@@ -80,10 +80,11 @@ export function DialFace({ diameter, rotationDegrees, markDegrees }: DialFacePro
   const rotationStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${-rotationDegrees.get()}deg` }],
   }));
-  const { onInstrument, critical, signal, instrument } = DARK_COLORS;
+  const { onInstrument, critical, signal, instrument, border } = DARK_COLORS;
   return (
     <Animated.View aria-hidden style={[StyleSheet.absoluteFill, rotationStyle]}>
       <Svg width={diameter} height={diameter} viewBox="-100 -100 200 200">
+        <Circle r={99.6} fill="none" stroke={border} strokeWidth={0.8} />
         <Circle r={53} fill="none" stroke={onInstrument} strokeOpacity={0.16} strokeWidth={0.6} />
         <Path d={MINOR_TICKS} stroke={onInstrument} strokeOpacity={0.35} strokeWidth={0.5} />
         <Path d={MEDIUM_TICKS} stroke={onInstrument} strokeOpacity={0.6} strokeWidth={0.7} />

@@ -34,7 +34,9 @@ function FormatRow({ name, value }: { name: string; value: string }): ReactEleme
     >
       <Column isFlexible>
         <FormatName name={name} />
-        <Text variant="heading">{displayValue}</Text>
+        <Text variant="step" isStrong>
+          {displayValue}
+        </Text>
       </Column>
       <Icon icon={Copy} />
     </Touchable>
@@ -67,6 +69,6 @@ export function FormatList({ coordinates }: { coordinates: Coordinates }): React
 }
 
 const styles = StyleSheet.create({
-  cell: { paddingHorizontal: 14, paddingVertical: 10 },
+  cell: { paddingHorizontal: 14, paddingVertical: 8 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
 });

@@ -11,7 +11,7 @@ import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { IconTile } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
-import { useColors } from '../../../ui/theme';
+import { useColors, useIsLargeText } from '../../../ui/theme';
 import { CoordinatesPanel } from './coordinates-panel';
 import { FixWarning } from './fix-warning';
 import { FormatList } from './format-list';
@@ -27,6 +27,7 @@ function ScreenTitle(): ReactElement {
 
 function MissingFixScreen({ location }: { location: CurrentLocation }): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { icon, tone, title, message, actionLabel } = location.notice;
   return (
     <DetailScreen
@@ -34,7 +35,7 @@ function MissingFixScreen({ location }: { location: CurrentLocation }): ReactEle
     >
       <ScreenTitle />
       <EmptyState
-        image={<IconTile icon={icon} tone={tone} size={88} isRound />}
+        image={!isLargeText && <IconTile icon={icon} tone={tone} size={88} isRound />}
         title={title}
         message={message}
       >
