@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPreparedPhone } from '../../src/features/help-message/test-support/create-prepared-phone';
+import { createPreparedPhone } from '../support/prepared-phone';
 import { pressControl, renderApp } from '../support/render-app';
 
 test('check 7: shows that the compass is not available without a magnetometer', async () => {

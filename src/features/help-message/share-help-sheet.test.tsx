@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { createPreparedPhone } from '../../../tests/support/prepared-phone';
 import { enterText, pressControl, renderApp } from '../../../tests/support/render-app';
 import type { ContactInput } from '../../domain/contact';
-import { createPreparedPhone } from './test-support/create-prepared-phone';
 
 const url = '/share-help';
 const granted = { locationPermission: 'granted' } as const;

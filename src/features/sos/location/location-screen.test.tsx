@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createPreparedPhone } from '../../../../tests/support/prepared-phone';
 import {
   advanceTime,
   pressControl,
@@ -53,4 +54,14 @@ test('stops requesting positions when the screen loses focus', async () => {
   await advanceTime(60_000);
 
   expect(app.device.log.positionRequestCount).toBe(requestCount);
+});
+
+test.each(['location', 'compass'])('writes a usage event when /sos/%s opens', async (toolName) => {
+  const app = await renderApp({ url: `/sos/${toolName}`, phone: await createPreparedPhone() });
+
+  const connection = await app.services.database.open();
+
+  expect(await connection.execute('SELECT target_id FROM usage_events')).toEqual([
+    { target_id: toolName },
+  ]);
 });

@@ -1,9 +1,9 @@
-import type { DeviceSettings } from '../../../../dev/fakes/device-settings';
-import { createFakePhone } from '../../../../tests/support/fake-phone';
-import { insertContact } from '../../../database/contacts';
-import { createDatabaseClient } from '../../../database/database-client';
-import { updateProfile } from '../../../database/profile';
-import type { ContactInput } from '../../../domain/contact';
+import type { DeviceSettings } from '../../dev/fakes/device-settings';
+import { createFakePhone } from './fake-phone';
+import { insertContact } from '../../src/database/contacts';
+import { createDatabaseClient } from '../../src/database/database-client';
+import { updateProfile } from '../../src/database/profile';
+import type { ContactInput } from '../../src/domain/contact';
 
 /** A phone with the profile "Sam", the active trip "Ridge walk" and `contacts`. */
 export async function createPreparedPhone(
