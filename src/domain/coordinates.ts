@@ -3,7 +3,7 @@ import { forward } from 'mgrs';
 import type { Coordinates } from './position';
 import { padTwoDigits } from './time-format';
 
-export type AngleFormat = 'decimal' | 'minutes' | 'seconds';
+type AngleFormat = 'decimal' | 'minutes' | 'seconds';
 
 /** Beyond these latitudes MGRS uses the polar grid, which the `mgrs` package lacks. */
 const MGRS_MIN_LATITUDE = -80;

@@ -16,7 +16,7 @@ export interface SunEvent {
   occursAt: number;
 }
 
-export interface Daylight {
+interface Daylight {
   /** The events of the next 24 hours, earliest first. */
   events: SunEvent[];
   /** Set when the sun neither rises nor sets in the next 24 hours. */

@@ -12,6 +12,9 @@ const SUBJECT_OPTIONS = [
   { value: 'companion', label: 'Someone with me' },
 ] as const;
 
+/** On a narrow screen the chips wrap two and two, never three and one. */
+const SITUATION_PAIRS = [SITUATIONS.slice(0, 2), SITUATIONS.slice(2)];
+
 export function HelpOptions({ draft }: { draft: HelpDraft }): ReactElement {
   return (
     <>
@@ -22,15 +25,19 @@ export function HelpOptions({ draft }: { draft: HelpDraft }): ReactElement {
         onChange={draft.setSubject}
       />
       <Row isWrapping role="group" aria-label="Situation">
-        {SITUATIONS.map((situation) => (
-          <Column key={situation} style={styles.chip}>
-            <Chip
-              role="checkbox"
-              label={situation}
-              isSelected={draft.input.situations.includes(situation)}
-              onPress={() => draft.toggleSituation(situation)}
-            />
-          </Column>
+        {SITUATION_PAIRS.map((pair) => (
+          <Row key={pair[0]} isWrapping style={styles.growing}>
+            {pair.map((situation) => (
+              <Column key={situation} style={styles.growing}>
+                <Chip
+                  role="checkbox"
+                  label={situation}
+                  isSelected={draft.input.situations.includes(situation)}
+                  onPress={() => draft.toggleSituation(situation)}
+                />
+              </Column>
+            ))}
+          </Row>
         ))}
       </Row>
     </>
@@ -38,5 +45,5 @@ export function HelpOptions({ draft }: { draft: HelpDraft }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1 },
+  growing: { flexGrow: 1 },
 });

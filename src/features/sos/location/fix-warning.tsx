@@ -29,7 +29,7 @@ export function FixWarning({ location }: { location: CurrentLocation }): ReactEl
         tone="amber"
         icon={CircleDashed}
         title="Approximate location only"
-        message="Rescuers need your precise location to find you."
+        message="Rescuers need your precise location."
       >
         <Button
           label="Use precise location"

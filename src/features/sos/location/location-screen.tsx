@@ -57,8 +57,8 @@ export function LocationScreen(): ReactElement {
   return (
     <DetailScreen>
       <ScreenTitle />
-      <FixWarning location={location} />
       <CoordinatesPanel fix={fix} now={now} />
+      <FixWarning location={location} />
       <Button
         label="Copy coordinates"
         icon={Copy}
