@@ -1,7 +1,7 @@
 import { router, usePathname, useSegments } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Timer from 'lucide-react-native/icons/timer';
 import { use, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -46,7 +46,7 @@ interface RowActionProps {
 function RowAction({ label, icon, color, onPress }: RowActionProps): ReactElement {
   return (
     <Touchable label={label} onPress={() => onPress()} style={styles.action}>
-      <Icon icon={icon} color={color} />
+      <Icon icon={icon} color={color} size={26} />
     </Touchable>
   );
 }
@@ -66,7 +66,7 @@ function MetronomeRow({ session }: { session: MetronomeSession }): ReactElement 
       action={
         <RowAction
           label="Stop the beat"
-          icon={Square}
+          icon={CircleStop}
           color="onInstrument"
           onPress={metronome.stopBeat}
         />

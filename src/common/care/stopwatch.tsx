@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { formatStopwatch } from '../../domain/time-format';
+import { formatDuration, formatStopwatch } from '../../domain/time-format';
 import { useNow } from '../use-now';
 import type { RunningTimer } from './running-timers';
 
@@ -17,8 +17,14 @@ function Countdown({ startedAt, dueAt }: { startedAt: number; dueAt: number }): 
   return <>{formatStopwatch(Math.ceil((dueAt - now) / 1000) * 1000)}</>;
 }
 
+/** With units, because a rescuer could read "19:00" beside a tourniquet as a time of day. */
+function ElapsedMinutes({ startedAt }: { startedAt: number }): ReactElement {
+  return <>{formatDuration(useNow(TICK_INTERVAL_MS) - startedAt)}</>;
+}
+
 export function TimerReading({ timer }: { timer: RunningTimer }): ReactElement {
   const { definition, startedAt, dueAt } = timer;
-  if (definition.direction === 'up' || dueAt === null) return <Stopwatch startedAt={startedAt} />;
+  if (dueAt === null) return <ElapsedMinutes startedAt={startedAt} />;
+  if (definition.direction === 'up') return <Stopwatch startedAt={startedAt} />;
   return timer.isDue ? <>Time is up</> : <Countdown startedAt={startedAt} dueAt={dueAt} />;
 }

@@ -1,6 +1,6 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Metronome from 'lucide-react-native/icons/metronome';
 import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -11,24 +11,16 @@ import { Stopwatch } from '../../../common/care/stopwatch';
 import { useMetronomeText } from '../../../common/care/use-metronome-text';
 import { useStores } from '../../../common/stores-context';
 import type { FirstAidGuide } from '../../../content/schemas';
-import { BEATS_PER_MINUTE, type MetronomeMode } from '../../../domain/care/metronome-timeline';
+import type { MetronomeMode } from '../../../domain/care/metronome-timeline';
 import { IconButton } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { RADIUS, useColors } from '../../../ui/theme';
+import { RADIUS, useColors, useIsLargeText } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { useAnnouncement } from '../../../ui/use-announcement';
+import { describeMetronome, findMetronomeMode } from './guide-metronome';
 import { StartCard } from './start-card';
-
-const MODE_DESCRIPTIONS: Record<MetronomeMode, string> = {
-  continuous: `${BEATS_PER_MINUTE} a minute`,
-  cycles: '30:2, after 5 first breaths',
-};
-
-export function findMetronomeMode(guide: FirstAidGuide): MetronomeMode | undefined {
-  return guide.steps.find((step) => step.metronome)?.metronome;
-}
 
 function BreathPauseSwitch({ mode }: { mode: MetronomeMode }): ReactElement {
   const colors = useColors();
@@ -59,6 +51,7 @@ function BreathPauseSwitch({ mode }: { mode: MetronomeMode }): ReactElement {
 
 function RunningMetronome({ session }: { session: MetronomeSession }): ReactElement {
   const { metronome } = useStores().care;
+  const isLargeText = useIsLargeText();
   const { instruction, swapPrompt } = useMetronomeText();
   const isSoundFailing = useStore(metronome.state, (state) => state.isSoundFailing);
   const notice =
@@ -73,7 +66,7 @@ function RunningMetronome({ session }: { session: MetronomeSession }): ReactElem
       ) : null}
       <Row isWrapping>
         <BeatPulse size={56} />
-        <Column style={styles.labels}>
+        <Column style={isLargeText ? styles.wideLabels : styles.labels}>
           <Text variant="heading" color="onInstrument">
             {instruction}
           </Text>
@@ -84,7 +77,7 @@ function RunningMetronome({ session }: { session: MetronomeSession }): ReactElem
         <BreathPauseSwitch mode={session.mode} />
         <IconButton
           label="Stop the beat"
-          icon={Square}
+          icon={CircleStop}
           variant="signal"
           onPress={metronome.stopBeat}
         />
@@ -103,7 +96,7 @@ export function MetronomePanel({ guide }: { guide: FirstAidGuide }): ReactElemen
   return (
     <StartCard
       title="Compression beat"
-      subtitle={MODE_DESCRIPTIONS[defaultMode]}
+      subtitle={describeMetronome(guide)}
       label="Start the compression beat"
       icon={Metronome}
       tone="red"
@@ -116,6 +109,7 @@ export function MetronomePanel({ guide }: { guide: FirstAidGuide }): ReactElemen
 const styles = StyleSheet.create({
   panel: { paddingVertical: 6, paddingLeft: 8, paddingRight: 10, gap: 2 },
   labels: { flexGrow: 1, flexShrink: 1, flexBasis: '30%' },
+  wideLabels: { flexGrow: 1, flexShrink: 1, flexBasis: '70%' },
   modeSwitch: {
     alignItems: 'center',
     justifyContent: 'center',

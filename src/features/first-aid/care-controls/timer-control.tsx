@@ -1,6 +1,5 @@
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Square from 'lucide-react-native/icons/square';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,7 +10,7 @@ import { TimerReading } from '../../../common/care/stopwatch';
 import { useStores } from '../../../common/stores-context';
 import type { FirstAidStep } from '../../../content/schemas';
 import { useServices } from '../../../services/services-context';
-import { IconButton } from '../../../ui/button';
+import { Button, IconButton } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
@@ -47,7 +46,7 @@ function RunningTimerCard({ timer, onRestart }: RunningTimerCardProps): ReactEle
           <Text variant="caption" color={color} isStrong>
             {definition.label}
           </Text>
-          <Text variant="largeTitle" color={color} isTabular>
+          <Text variant={isDue ? 'title' : 'largeTitle'} color={color} isTabular>
             <TimerReading timer={timer} />
           </Text>
           <Text variant="caption" color={color}>
@@ -57,9 +56,10 @@ function RunningTimerCard({ timer, onRestart }: RunningTimerCardProps): ReactEle
         {/* Restart is where Start was, so that a double tap on Start does not stop the timer. */}
         <Row>
           {dueAt !== null && (
-            <IconButton
-              label={`Stop timer: ${definition.label}`}
-              icon={Square}
+            <Button
+              label="Stop"
+              accessibilityLabel={`Stop timer: ${definition.label}`}
+              isCompact
               variant={buttonVariant}
               onPress={stopTimer}
             />

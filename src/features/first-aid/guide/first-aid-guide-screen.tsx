@@ -16,7 +16,8 @@ import type { FirstAidGuide } from '../../../content/schemas';
 import { Button } from '../../../ui/button';
 import { Column, Row } from '../../../ui/layout';
 import { useIsLargeText } from '../../../ui/theme';
-import { findMetronomeMode, MetronomePanel } from '../care-controls/metronome-panel';
+import { findMetronomeMode } from '../care-controls/guide-metronome';
+import { MetronomePanel } from '../care-controls/metronome-panel';
 import { StepControls } from '../care-controls/step-controls';
 import { HandoverLink } from '../handover/handover-link';
 import { DoNotCard, FarFromHelpCard, GetHelpCard } from './advice-cards';
@@ -32,7 +33,7 @@ function FirstAidGuideDetail({ guide }: { guide: FirstAidGuide }): ReactElement 
     <Button
       label="Step by step"
       variant="tonal"
-      style={!isLargeText && styles.footerButton}
+      style={!isLargeText && styles.stepModeButton}
       onPress={() => openStepMode(guide.id)}
     />
   );
@@ -41,7 +42,7 @@ function FirstAidGuideDetail({ guide }: { guide: FirstAidGuide }): ReactElement 
       {!isLargeText && <MetronomePanel guide={guide} />}
       <Row style={styles.footerRow}>
         {!isLargeText && stepModeButton}
-        <CallEmergencyButton style={styles.footerButton} />
+        <CallEmergencyButton style={styles.callButton} />
       </Row>
     </>
   );
@@ -83,5 +84,6 @@ export function FirstAidGuideScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   footerRow: { alignItems: 'stretch' },
-  footerButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10 },
+  stepModeButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10 },
+  callButton: { flexGrow: 1, paddingHorizontal: 10 },
 });

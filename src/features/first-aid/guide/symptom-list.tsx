@@ -8,7 +8,7 @@ import { useColors } from '../../../ui/theme';
 export function SymptomList({ symptoms }: { symptoms: readonly string[] }): ReactElement {
   const colors = useColors();
   return (
-    <Row isWrapping gap={6} role="list" aria-label="Symptoms">
+    <Row isWrapping gap={5} role="list" aria-label="Symptoms">
       {symptoms.map((symptom) => (
         <View
           key={symptom}
@@ -23,5 +23,5 @@ export function SymptomList({ symptoms }: { symptoms: readonly string[] }): Reac
 }
 
 const styles = StyleSheet.create({
-  symptom: { maxWidth: '100%', paddingHorizontal: 10, paddingVertical: 5, borderRadius: 10 },
+  symptom: { maxWidth: '100%', paddingHorizontal: 8, paddingVertical: 5, borderRadius: 10 },
 });

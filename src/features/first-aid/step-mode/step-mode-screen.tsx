@@ -20,7 +20,8 @@ import { Button, IconButton } from '../../../ui/button';
 import { Row } from '../../../ui/layout';
 import { useIsLargeText } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/use-announcement';
-import { findMetronomeMode, MetronomePanel } from '../care-controls/metronome-panel';
+import { findMetronomeMode } from '../care-controls/guide-metronome';
+import { MetronomePanel } from '../care-controls/metronome-panel';
 import { TimerControl } from '../care-controls/timer-control';
 import { ClosingPage, getClosingText, StepPage } from './step-pages';
 import { StepProgress } from './step-progress';
@@ -111,9 +112,8 @@ function StepMode({ guide, stepOrder }: StepModeProps): ReactElement {
             />
           )}
           <StepProgress guide={guide} stepOrder={stepOrder} />
-          {!isPinned && step?.metronome && <MetronomePanel guide={guide} />}
           {step ? (
-            <StepPage guide={guide} step={step} isTimerPinned={isPinned} />
+            <StepPage guide={guide} step={step} isPinned={isPinned} />
           ) : (
             <ClosingPage guide={guide} />
           )}

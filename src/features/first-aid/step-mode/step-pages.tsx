@@ -7,6 +7,7 @@ import { splitStepText } from '../../../domain/step-text';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { RADIUS } from '../../../ui/theme';
+import { MetronomePanel } from '../care-controls/metronome-panel';
 import { StepControls } from '../care-controls/step-controls';
 import { DoNotCard, FarFromHelpCard, GetHelpCard } from '../guide/advice-cards';
 import { CallEmergencyButton } from '../guide/call-emergency-button';
@@ -15,12 +16,14 @@ import { HandoverLink } from '../handover/handover-link';
 interface StepPageProps {
   guide: FirstAidGuide;
   step: FirstAidStep;
-  isTimerPinned: boolean;
+  /** The screen displays the timer and the metronome in its footer. */
+  isPinned: boolean;
 }
 
 /** The prohibitions follow every step: after the last one they would come too late. */
-export function StepPage({ guide, step, isTimerPinned }: StepPageProps): ReactElement {
+export function StepPage({ guide, step, isPinned }: StepPageProps): ReactElement {
   const { action, explanation } = splitStepText(step.text);
+  const controls = <StepControls guideId={guide.id} step={step} isTimerPinned={isPinned} />;
   return (
     <>
       <Column gap={8}>
@@ -29,10 +32,10 @@ export function StepPage({ guide, step, isTimerPinned }: StepPageProps): ReactEl
         </Text>
         {explanation ? <Text variant="large">{explanation}</Text> : null}
       </Column>
+      {/* Controls precede the illustration to be seen, unless the metronome records the event. */}
+      {step.metronome ? !isPinned && <MetronomePanel guide={guide} /> : controls}
       {step.imageAsset ? <Illustration name={step.imageAsset} style={styles.image} /> : null}
-      <Column gap={10} style={styles.controls}>
-        <StepControls guideId={guide.id} step={step} isTimerPinned={isTimerPinned} />
-      </Column>
+      {step.metronome && controls}
       <DoNotCard guide={guide} />
       {!step.callsEmergency && <CallEmergencyButton />}
     </>
@@ -59,5 +62,4 @@ export function getClosingText({ getHelpIf, farFromHelp }: FirstAidGuide): strin
 
 const styles = StyleSheet.create({
   image: { borderRadius: RADIUS.card },
-  controls: { flexGrow: 1 },
 });

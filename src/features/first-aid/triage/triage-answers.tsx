@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { openStepMode } from '../../../common/care/open-step-mode';
 import { GUIDE_ICONS } from '../../../common/guides/guide-icons';
-import { listAnswers, type TriageNode, type TriageTarget } from '../../../content/triage';
+import { listAnswers, type TriageAnswer, type TriageNode, type TriageTarget } from '../../../content/triage';
 import { useServices } from '../../../services/services-context';
 import { Button } from '../../../ui/button';
 import { TouchableCard } from '../../../ui/card';
@@ -50,9 +50,15 @@ export function TriageAnswers({ node }: { node: TriageNode }): ReactElement {
     );
   }
 
-  // Yes and No look alike: which of them is the dangerous answer differs between questions.
+  const [notSureAnswer, otherAnswer] = answers.slice(2);
+  const renderButton = ({ label, target }: TriageAnswer): ReactElement => (
+    <Button label={label} variant="secondary" onPress={() => chooseAnswer(target)} />
+  );
+  // Yes and No look alike, because the dangerous one differs between questions. An additional
+  // answer goes above them, so that they keep their position from one question to the next.
   return (
     <Column gap={10}>
+      {otherAnswer && renderButton(otherAnswer)}
       <Row gap={10}>
         {answers.slice(0, 2).map(({ label, target }) => (
           <TouchableCard
@@ -68,14 +74,7 @@ export function TriageAnswers({ node }: { node: TriageNode }): ReactElement {
           </TouchableCard>
         ))}
       </Row>
-      {answers.slice(2).map(({ label, target }) => (
-        <Button
-          key={label}
-          label={label}
-          variant="secondary"
-          onPress={() => chooseAnswer(target)}
-        />
-      ))}
+      {notSureAnswer && renderButton(notSureAnswer)}
     </Column>
   );
 }

@@ -35,7 +35,7 @@ function TriagePrompt({ node }: { node: TriageNode }): ReactElement {
       >
         {node.title}
       </Text>
-      <Text variant={isCentered ? 'large' : 'step'} color="textMuted" isCentered={isCentered}>
+      <Text variant={isCentered ? 'large' : 'step'} isCentered={isCentered}>
         {node.hint}
       </Text>
     </Column>

@@ -1,0 +1,51 @@
+import { expect } from '@playwright/test';
+
+import { test } from '../browser/preview-test';
+
+test('starts the CPR metronome in 3 taps without scrolling', async ({ preview }) => {
+  await preview.open();
+
+  await preview.pressTab('First Aid');
+  for (const name of [/^CPR for an adult/, 'Start the compression beat']) {
+    await expect(preview.getControl(name)).toBeInViewport({ ratio: 1 });
+    await preview.pressControl(name);
+  }
+
+  await expect(preview.getText('0:02 of CPR')).toBeVisible();
+});
+
+test('leads from the questions to CPR for a child', async ({ preview }) => {
+  await preview.open({ url: '/first-aid' });
+  await preview.pressControl('Not sure what is wrong?');
+
+  for (const answer of ['Yes', 'Yes', 'Continue', 'No', 'Not sure', 'Child, age 1 to puberty']) {
+    await preview.pressControl(answer);
+  }
+
+  await expect(preview.getControl('CPR for a child', 'heading')).toBeVisible();
+});
+
+test('returns from Contacts to the same scroll position', async ({ preview }) => {
+  await preview.open({ url: '/first-aid/fa-burns' });
+  const heading = preview.getControl('If help is far away', 'heading');
+  await heading.scrollIntoViewIfNeeded();
+  const expectedBox = await heading.boundingBox();
+
+  await preview.pressControl('Call emergency');
+  await expect(preview.getControl('Contacts', 'heading')).toBeVisible();
+  await preview.pressControl('Back');
+
+  await expect.poll(() => heading.boundingBox()).toEqual(expectedBox);
+});
+
+test('shares a tourniquet time after a restart', async ({ preview }) => {
+  await preview.open({ url: '/first-aid/fa-bleeding' });
+  await preview.pressControl('Record the time: Tourniquet applied');
+  await expect(preview.getText(/just now$/)).toBeVisible();
+  await preview.reload();
+
+  await preview.pressControl(/^Show to rescuers/);
+  await preview.pressControl('Share');
+
+  await expect(preview.systemScreen).toContainText('Tourniquet applied - Heavy bleeding');
+});
