@@ -1,7 +1,13 @@
 import { existsSync } from 'node:fs';
 
 import { findFirstAidGuide } from './library';
-import { findTriageNode, listAnswers, TRIAGE_NODES, TRIAGE_ROOT_ID, type TriageNode } from './triage';
+import {
+  findTriageNode,
+  listAnswers,
+  TRIAGE_NODES,
+  TRIAGE_ROOT_ID,
+  type TriageNode,
+} from './triage';
 import triageFile from './triage-tree.json';
 
 interface TriagePath {
@@ -17,7 +23,9 @@ function listPaths(nodeId: string, visits: TriagePath['visits'] = []): TriagePat
   if (visits.some((visit) => visit.node === node)) throw new Error(`Cycle at node "${nodeId}"`);
   return listAnswers(node).flatMap(({ label, target }) => {
     const nextVisits = [...visits, { node, label }];
-    return 'nodeId' in target ? listPaths(target.nodeId, nextVisits) : { visits: nextVisits, ...target };
+    return 'nodeId' in target
+      ? listPaths(target.nodeId, nextVisits)
+      : { visits: nextVisits, ...target };
   });
 }
 
@@ -55,7 +63,9 @@ test('ends every path at a first aid guide', () => {
 test('names only illustrations that exist', () => {
   const imageAssets = TRIAGE_NODES.flatMap((node) => node.imageAsset ?? []);
 
-  expect(imageAssets.filter((name) => !existsSync(`assets/illustrations/source/${name}.svg`))).toEqual([]);
+  expect(
+    imageAssets.filter((name) => !existsSync(`assets/illustrations/source/${name}.svg`)),
+  ).toEqual([]);
 });
 
 test('begins every path with scene safety, bleeding and response', () => {
@@ -74,7 +84,9 @@ test.each([
   ['scene', 'No', 'unsafe-scene'],
   ['bleeding', 'Yes', 'press-wound'],
 ])('after %s: %s, shows the action %s', (nodeId, label, actionId) => {
-  expect(filterPaths({ [nodeId]: label }).every((path) => listNodeIds(path).includes(actionId))).toBe(true);
+  expect(
+    filterPaths({ [nodeId]: label }).every((path) => listNodeIds(path).includes(actionId)),
+  ).toBe(true);
 });
 
 test('treats "Not sure" as No for safety, response and breathing, and otherwise as Yes', () => {
@@ -83,7 +95,9 @@ test('treats "Not sure" as No for safety, response and breathing, and otherwise 
     ['scene', 'response', 'breathing'].includes(node.id) ? node.no : node.yes,
   );
 
-  const targets = nodes.map((node) => listAnswers(node).find(({ label }) => label === 'Not sure')?.target);
+  const targets = nodes.map(
+    (node) => listAnswers(node).find(({ label }) => label === 'Not sure')?.target,
+  );
 
   expect(targets).toEqual(expectedTargets);
 });
@@ -99,7 +113,9 @@ test('never leads a responsive person to a CPR guide or a step of CPR', () => {
 });
 
 test('asks a responsive person about every threat to life before what happened', () => {
-  const path = filterPaths({ scene: 'Yes', bleeding: 'No', cause: 'Burn or scald' }).map(listNodeIds);
+  const path = filterPaths({ scene: 'Yes', bleeding: 'No', cause: 'Burn or scald' }).map(
+    listNodeIds,
+  );
 
   expect(path.map((nodeIds) => nodeIds.slice(3))).toEqual([
     ['choking', 'anaphylaxis', 'breathing-difficulty', 'seizure', 'chest-pain', 'stroke', 'cause'],
@@ -110,7 +126,9 @@ describe('unresponsive and not breathing normally', () => {
   const paths = PATHS.filter((path) => listNodeIds(path).includes('cpr-age'));
 
   test('takes at most 5 answers', () => {
-    const answerCounts = paths.map(({ visits }) => visits.filter(({ node }) => node.type !== 'action').length);
+    const answerCounts = paths.map(
+      ({ visits }) => visits.filter(({ node }) => node.type !== 'action').length,
+    );
 
     expect(Math.max(...answerCounts)).toBe(5);
   });
@@ -119,13 +137,16 @@ describe('unresponsive and not breathing normally', () => {
     expect(paths.every(({ visits }) => visits.some(({ node }) => node.callsEmergency))).toBe(true);
   });
 
-  test.each(['Pulled from water', 'Pulled from snow'])('opens "%s" at the 5 first breaths', (label) => {
-    const stepTexts = filterPaths({ 'cpr-age': label }).map(
-      ({ guideId, stepOrder = 1 }) => findFirstAidGuide(guideId)?.steps[stepOrder - 1]?.text,
-    );
+  test.each(['Pulled from water', 'Pulled from snow'])(
+    'opens "%s" at the 5 first breaths',
+    (label) => {
+      const stepTexts = filterPaths({ 'cpr-age': label }).map(
+        ({ guideId, stepOrder = 1 }) => findFirstAidGuide(guideId)?.steps[stepOrder - 1]?.text,
+      );
 
-    expect([...new Set(stepTexts)]).toEqual([expect.stringMatching(/^Give 5 rescue breaths/)]);
-  });
+      expect([...new Set(stepTexts)]).toEqual([expect.stringMatching(/^Give 5 rescue breaths/)]);
+    },
+  );
 });
 
 test.each<[Record<string, string>, string]>([

@@ -10,7 +10,11 @@ describe('check 1: offline first aid', () => {
     await pressTab('First Aid');
 
     const headings = screen.getAllByRole('heading', { name: /^(Critical|Serious|Minor)$/ });
-    expect(headings.map((heading) => heading.props.children)).toEqual(['Critical', 'Serious', 'Minor']);
+    expect(headings.map((heading) => heading.props.children)).toEqual([
+      'Critical',
+      'Serious',
+      'Minor',
+    ]);
   });
 
   test('shows the steps and source links of a guide', async () => {
@@ -22,6 +26,8 @@ describe('check 1: offline first aid', () => {
     for (const step of guides.flatMap((guide) => guide.steps)) {
       expect(screen.getByText(step.text)).toBeOnTheScreen();
     }
-    expect(screen.getAllByRole('link')).toHaveLength(guides.flatMap((guide) => guide.sources).length);
+    expect(screen.getAllByRole('link')).toHaveLength(
+      guides.flatMap((guide) => guide.sources).length,
+    );
   });
 });

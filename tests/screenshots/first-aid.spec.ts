@@ -16,7 +16,11 @@ async function skipMinutes(preview: PreviewPage, minutes: number) {
 
 const startBeat = (preview: PreviewPage) => preview.pressControl('Start the compression beat');
 const startCooling = (preview: PreviewPage) => preview.pressControl('Start timer: Cool the burn');
-const recordTime = (preview: PreviewPage) => preview.getControl(/^Record the time/).first().click();
+const recordTime = (preview: PreviewPage) =>
+  preview
+    .getControl(/^Record the time/)
+    .first()
+    .click();
 
 async function openHandover(preview: PreviewPage) {
   await recordTime(preview);
@@ -115,7 +119,10 @@ captureState('first-aid-triage-cause', { url: '/triage/cause' });
 
 captureState('first-aid-handover-empty', { url: '/handover' });
 captureState('first-aid-handover-loading', { url: '/handover', settings: { storage: 'slow' } });
-captureState('first-aid-handover-unreadable', { url: '/handover', settings: { storage: 'corrupt' } });
+captureState('first-aid-handover-unreadable', {
+  url: '/handover',
+  settings: { storage: 'corrupt' },
+});
 captureState('first-aid-handover-entries', {
   url: '/first-aid/fa-bleeding',
   settings: { locationPermission: 'granted' },

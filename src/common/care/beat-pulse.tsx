@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withSequence,
   withTiming,
@@ -17,16 +16,15 @@ import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { useStores } from '../stores-context';
 
-// The pulse carries information, so reduced motion removes its scaling but not its fading.
+// The pulse only fades, without movement, so it stays on with reduced motion.
 const ATTACK = { duration: 30, reduceMotion: ReduceMotion.Never };
 const DECAY = { duration: 420, reduceMotion: ReduceMotion.Never };
-const RESTING_SCALE = 0.7;
+const CORE_SIZE_RATIO = 0.66;
 
 /** The only component that renders on each beat. */
 export function BeatPulse({ size }: { size: number }): ReactElement {
   const colors = useColors();
   const step = useStore(useStores().care.metronome.state, (state) => state.step);
-  const isMotionReduced = useReducedMotion();
   const intensity = useSharedValue(0);
 
   useEffect(() => {
@@ -34,14 +32,9 @@ export function BeatPulse({ size }: { size: number }): ReactElement {
     intensity.set(withSequence(ReduceMotion.Never, withTiming(1, ATTACK), withTiming(0, DECAY)));
   }, [step, intensity]);
 
-  const haloStyle = useAnimatedStyle(() => ({
-    opacity: intensity.get(),
-    transform: [
-      { scale: isMotionReduced ? 1 : RESTING_SCALE + (1 - RESTING_SCALE) * intensity.get() },
-    ],
-  }));
+  const haloStyle = useAnimatedStyle(() => ({ opacity: intensity.get() }));
   const fillStyle = { borderRadius: size / 2, backgroundColor: colors.signal };
-  const coreSize = size * RESTING_SCALE;
+  const coreSize = size * CORE_SIZE_RATIO;
   return (
     <View aria-hidden style={[styles.centered, { width: size, height: size }]}>
       <Animated.View style={[StyleSheet.absoluteFill, fillStyle, haloStyle]} />

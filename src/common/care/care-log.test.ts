@@ -1,4 +1,12 @@
-import { advanceTime, getFirst, HOUR_MS, installFakeClock, MINUTE_MS, START_TIME, startCare } from './test-support/start-care';
+import {
+  advanceTime,
+  getFirst,
+  HOUR_MS,
+  installFakeClock,
+  MINUTE_MS,
+  START_TIME,
+  startCare,
+} from './test-support/start-care';
 
 installFakeClock();
 
@@ -78,7 +86,9 @@ describe('with an active trip', () => {
 
     care.endEmergency();
 
-    expect(await care.selectRows('SELECT trip_id FROM care_events')).toEqual([{ trip_id: 'trip-1' }]);
+    expect(await care.selectRows('SELECT trip_id FROM care_events')).toEqual([
+      { trip_id: 'trip-1' },
+    ]);
   });
 
   test('keeps a merged event in its original trip', async () => {
@@ -88,7 +98,9 @@ describe('with an active trip', () => {
 
     care.log.mergeEarlierIncident(getFirst(care.listEarlierIncidents()).id);
 
-    expect(await care.selectRows('SELECT trip_id FROM care_events')).toEqual([{ trip_id: 'trip-1' }]);
+    expect(await care.selectRows('SELECT trip_id FROM care_events')).toEqual([
+      { trip_id: 'trip-1' },
+    ]);
   });
 });
 
@@ -185,7 +197,9 @@ describe.each(['corrupt', 'full'] as const)('with %s storage', (storage) => {
     care.device.setState({ storage: 'working' });
     await advanceTime(MINUTE_MS);
 
-    expect(await care.selectRows('SELECT occurred_at FROM care_events')).toEqual([{ occurred_at: START_TIME }]);
+    expect(await care.selectRows('SELECT occurred_at FROM care_events')).toEqual([
+      { occurred_at: START_TIME },
+    ]);
     expect(care.log.storage.getState().hasFailed).toBe(false);
   });
 

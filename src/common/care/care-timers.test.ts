@@ -1,4 +1,12 @@
-import { advanceTime, getFirst, HOUR_MS, installFakeClock, MINUTE_MS, START_TIME, startCare } from './test-support/start-care';
+import {
+  advanceTime,
+  getFirst,
+  HOUR_MS,
+  installFakeClock,
+  MINUTE_MS,
+  START_TIME,
+  startCare,
+} from './test-support/start-care';
 
 installFakeClock();
 
@@ -159,7 +167,9 @@ describe('the tourniquet timer', () => {
   test('is still listed after a night without entries', async () => {
     const restarted = await (await applyTourniquet()).restart(14 * HOUR_MS);
 
-    expect(restarted.listTimers()).toMatchObject([{ startedAt: START_TIME, isFromEarlierIncident: true }]);
+    expect(restarted.listTimers()).toMatchObject([
+      { startedAt: START_TIME, isFromEarlierIncident: true },
+    ]);
   });
 });
 

@@ -1,5 +1,13 @@
 import type { MetronomeMode } from '../../domain/care/metronome-timeline';
-import { advanceTime, getFirst, HOUR_MS, installFakeClock, MINUTE_MS, START_TIME, startCare } from './test-support/start-care';
+import {
+  advanceTime,
+  getFirst,
+  HOUR_MS,
+  installFakeClock,
+  MINUTE_MS,
+  START_TIME,
+  startCare,
+} from './test-support/start-care';
 
 installFakeClock();
 

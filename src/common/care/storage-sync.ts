@@ -54,9 +54,11 @@ export function createStorageSync(options: StorageSyncOptions): StorageSync {
       await loadAndSave();
       state.setState({ hasFailed: false });
     } catch (error) {
+      // Stopping the app closes the database under an attempt that is in progress.
+      if (!isStarted) return;
       if (!state.getState().hasFailed) logStorageFailure(options.name, error);
       state.setState({ hasFailed: true });
-      if (isStarted && changeCount !== savedChangeCount) {
+      if (changeCount !== savedChangeCount) {
         retryTimer = setTimeout(retryAttempt, RETRY_INTERVAL_MS);
       }
     }

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Dimensions } from 'react-native';
 
 import { advanceTime, pressControl, renderApp } from '../../../tests/support/render-app';
 
@@ -28,6 +29,8 @@ async function openHandover() {
   await advanceTime();
 }
 
+// The preset's font scale is 2, at which nothing is pinned in the footer.
+beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
 afterEach(() => jest.restoreAllMocks());
 
 describe('a guide', () => {
@@ -36,16 +39,22 @@ describe('a guide', () => {
 
     await pressFirstSource();
 
-    expect(device.getState()).toMatchObject({ toastTitle: 'Link needs internet', systemScreen: null });
+    expect(device.getState()).toMatchObject({
+      toastTitle: 'Link needs internet',
+      systemScreen: null,
+    });
   });
 
-  test.each(['online', 'unknown'] as const)('opens a source with %s connectivity', async (connectivity) => {
-    const { device } = await renderApp({ url: CPR_URL, settings: { connectivity } });
+  test.each(['online', 'unknown'] as const)(
+    'opens a source with %s connectivity',
+    async (connectivity) => {
+      const { device } = await renderApp({ url: CPR_URL, settings: { connectivity } });
 
-    await pressFirstSource();
+      await pressFirstSource();
 
-    expect(device.getState().systemScreen?.kind).toBe('browser');
-  });
+      expect(device.getState().systemScreen?.kind).toBe('browser');
+    },
+  );
 
   test('opens Contacts from "Call emergency" and returns to the same mounted guide', async () => {
     const app = await renderApp({ url: CPR_URL });

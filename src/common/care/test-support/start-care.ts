@@ -39,7 +39,9 @@ export async function startCare(settings: Partial<DeviceSettings> = {}, disk?: F
     listEarlierIncidents: () => care.log.state.getState().earlierIncidents,
     listTimers: () => care.timers.state.getState().runningTimers,
     listSoundTimes: (soundName: string) =>
-      phone.device.log.playedSounds.filter(({ name }) => name === soundName).map(({ atMs }) => atMs),
+      phone.device.log.playedSounds
+        .filter(({ name }) => name === soundName)
+        .map(({ atMs }) => atMs),
     async selectRows(statement: string) {
       await advanceTime();
       return database.read((sql) => sql.execute(statement));

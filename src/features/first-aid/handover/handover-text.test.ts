@@ -17,7 +17,10 @@ const TOURNIQUET: CareEvent = {
   occurredAt: new Date(2027, 4, 1, 18, 0).getTime(),
 };
 const HANDOVER = {
-  log: { currentIncident: { id: 'incident-1', startedAt: NOW, events: [SEIZURE] }, earlierIncidents: [] },
+  log: {
+    currentIncident: { id: 'incident-1', startedAt: NOW, events: [SEIZURE] },
+    earlierIncidents: [],
+  },
   stopTimes: {},
   fix: null,
   now: NOW,

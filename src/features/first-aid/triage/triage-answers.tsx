@@ -4,7 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import { openStepMode } from '../../../common/care/open-step-mode';
 import { GUIDE_ICONS } from '../../../common/guides/guide-icons';
-import { listAnswers, type TriageAnswer, type TriageNode, type TriageTarget } from '../../../content/triage';
+import {
+  listAnswers,
+  type TriageAnswer,
+  type TriageNode,
+  type TriageTarget,
+} from '../../../content/triage';
 import { useServices } from '../../../services/services-context';
 import { Button } from '../../../ui/button';
 import { TouchableCard } from '../../../ui/card';
