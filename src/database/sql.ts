@@ -29,8 +29,8 @@ export async function runTransaction<Result>(
   sql: SqlExecutor,
   task: (sql: SqlExecutor) => Promise<Result>,
 ): Promise<Result> {
-  await sql.execute('BEGIN IMMEDIATE');
   try {
+    await sql.execute('BEGIN IMMEDIATE');
     const result = await task(sql);
     await sql.execute('COMMIT');
     return result;

@@ -41,7 +41,8 @@ export async function insertEntry(
   // A COMMIT can report a failure after it took effect; the retry then finds its own row.
   await sql.execute(
     `INSERT INTO trip_entries (id, trip_id, kind, text, file_path, duration_sec, levels, created_at)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?) ON CONFLICT (id) DO NOTHING`,
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?)
+     ON CONFLICT (id) DO UPDATE SET text = excluded.text`,
     [entry.id, tripId, entry.kind, text, filePath, durationSec, levels, entry.occurredAt],
   );
 }

@@ -1,0 +1,136 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { Profiler } from 'react';
+
+import { advanceTime, pressControl } from '../../../../tests/support/render-app';
+import { AppProviders } from '../../../app-providers';
+import {
+  captureClip,
+  capturePhoto,
+  seedTrip,
+  startDatabase,
+} from '../../../database/test-support/trip-builders';
+import { listTimelinePage } from '../../../database/timeline';
+import { groupTimeline } from '../../../domain/trips/timeline';
+import { renderTrips } from '../test-support/render-trips';
+import { createClipPlayback } from '../voice/clip-playback';
+import { TimelineRowView } from './timeline-row-view';
+
+/** The list's height on a 956-point phone, and the shortest possible row. */
+const VIEWPORT = { width: 440, height: 720 };
+const ROW_HEIGHT = 62;
+
+/** Renders three voice rows, each in its own Profiler. The newest, `clip-0`, is at 10:02. */
+async function renderProfiledClips() {
+  const { database, disk, mediaStore, services } = await startDatabase();
+  await seedTrip(database);
+  const clips = [0, 1, 2].map((index) => captureClip(disk, `clip-${index}`));
+  clips.forEach(
+    ({ entry }, index) => (entry.occurredAt = new Date(2027, 0, 1, 10, 2 - index).getTime()),
+  );
+  await mediaStore.saveMedia(clips);
+  const rows = groupTimeline(await database.read((sql) => listTimelinePage(sql, 'trip', null)));
+  const playback = createClipPlayback(services.audio);
+  const context = {
+    tripId: 'trip',
+    today: '2027-01-01',
+    playback,
+    isRecording: false,
+    onDeleteClip: jest.fn(),
+  };
+  const renderedIds = new Set<string>();
+  jest.useFakeTimers();
+  render(
+    <AppProviders services={services}>
+      {rows.map((row) => (
+        <Profiler key={row.item.id} id={row.item.id} onRender={(id) => renderedIds.add(id)}>
+          <TimelineRowView row={row} {...context} />
+        </Profiler>
+      ))}
+    </AppProviders>,
+  );
+  await advanceTime(1);
+  return renderedIds;
+}
+
+test('a playback tick re-renders only the playing row', async () => {
+  const renderedIds = await renderProfiledClips();
+  await pressControl('Play voice note from 10:01');
+  renderedIds.clear();
+
+  await advanceTime(500);
+
+  expect([...renderedIds]).toEqual(['clip-1']);
+});
+
+test('playing a clip stops the previous one', async () => {
+  await renderProfiledClips();
+  await pressControl('Play voice note from 10:01');
+
+  await pressControl('Play voice note from 10:00');
+  await advanceTime(500);
+
+  expect(screen.getByRole('button', { name: /^Pause/ })).toHaveAccessibleName(/10:00$/);
+});
+
+test('decodes a grid photo at its display size, without a disk cache', async () => {
+  await renderTrips({
+    seed: ({ disk, mediaStore }) => mediaStore.saveMedia([capturePhoto(disk, 'photo')]),
+  });
+
+  const image = screen.getByRole('button', { name: /^Photo from/ }).findByType(Image);
+
+  expect(image.props).toMatchObject({ allowDownscaling: true, cachePolicy: 'memory' });
+});
+
+function listMountedRows() {
+  return screen.UNSAFE_root.findAll((node) => node.type === TimelineRowView.type);
+}
+
+/** Sends the layout and scroll events that the native list would send. */
+async function scrollTimeline(offsetY: number) {
+  const list = screen.getByLabelText('Trip log');
+  const cells = list.findAll((node) => node.props.onCellLayout !== undefined);
+  for (const cell of cells) {
+    const layout = {
+      x: 0,
+      y: cell.props.index * ROW_HEIGHT,
+      width: VIEWPORT.width,
+      height: ROW_HEIGHT,
+    };
+    fireEvent(cell.children[0], 'layout', { nativeEvent: { layout } });
+  }
+  const lastIndex = Math.max(...cells.map((cell) => cell.props.index));
+  const contentSize = { width: VIEWPORT.width, height: (lastIndex + 1) * ROW_HEIGHT };
+  fireEvent(list, 'layout', { nativeEvent: { layout: VIEWPORT } });
+  fireEvent(list, 'contentSizeChange', contentSize.width, contentSize.height);
+  fireEvent.scroll(list, {
+    timeStamp: Date.now(),
+    nativeEvent: { contentOffset: { x: 0, y: offsetY }, contentSize, layoutMeasurement: VIEWPORT },
+  });
+  await advanceTime(100);
+  return lastIndex;
+}
+
+test('mounts at most 40 rows while scrolling 5,000 entries with 1,000 photos', async () => {
+  await renderTrips({
+    seed: ({ database }) =>
+      database.write((sql) =>
+        sql.execute(`
+          INSERT INTO trip_entries (id, trip_id, kind, text, file_path, created_at)
+          WITH RECURSIVE numbers (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM numbers WHERE n < 5000)
+          SELECT n, 'trip', iif(n % 5 = 0, 'photo', 'text'), 'Note', n || '.jpg', n * 60000
+          FROM numbers`),
+      ),
+  });
+  const mountedCounts: number[] = [];
+  let lastIndex = 0;
+
+  for (let offsetY = 0; offsetY <= 3000; offsetY += 300) {
+    lastIndex = await scrollTimeline(offsetY);
+    mountedCounts.push(listMountedRows().length);
+  }
+
+  expect(lastIndex).toBeGreaterThan(50);
+  expect(Math.max(...mountedCounts)).toBeLessThanOrEqual(40);
+});
