@@ -5,7 +5,7 @@ import {
   EMERGENCY_SERVICES,
   type RegionNumbers,
 } from '../domain/contacts/official-numbers';
-import encodedNumbers from './emergency-numbers.json';
+import encodedNumbers from './emergency-numbers-by-region.json';
 import { parseEntries } from './parse-entries';
 
 /** Space-separated `service:number[?][:note]` entries, where `?` marks an unconfirmed service. */
@@ -21,7 +21,7 @@ const NOTES: Record<string, string | undefined> = {
   coastal: 'Coastal radio',
 };
 
-/** The numbers that a region itself publishes first, where the general rule would differ. */
+/** The numbers that a region prefers for a call from a mobile phone, where the general rule would differ. */
 const PREFERRED_NUMBERS: Record<string, string[] | undefined> = {
   AU: ['000'],
   BH: ['999'],
@@ -32,6 +32,7 @@ const PREFERRED_NUMBERS: Record<string, string[] | undefined> = {
   KE: ['999'],
   OM: ['9999'],
   QA: ['999'],
+  ZA: ['112'],
 };
 
 const serviceNumberSchema = v.object({

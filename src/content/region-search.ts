@@ -27,7 +27,8 @@ function normalizeName(text: string): string {
     .replaceAll('.', '')
     .split(/[^\p{L}\p{N}]+/u)
     .filter((word) => word !== '')
-    .join(' ');
+    .join(' ')
+    .replace(/^the /, '');
 }
 
 function buildIndex(): IndexEntry[] {

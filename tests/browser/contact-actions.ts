@@ -28,6 +28,6 @@ export async function addContact(preview: PreviewPage, contact: ContactEntry) {
 /** Starts on Contacts or Settings. */
 export async function chooseRegion(preview: PreviewPage, name: string) {
   await preview.pressControl(/^Country or region/);
-  await preview.enterText('Search countries', name);
+  await preview.enterText('Find a country', name);
   await preview.pressControl(new RegExp(`^${name}(,|$)`));
 }

@@ -72,7 +72,7 @@ captureState('contacts-call-unavailable', {
 captureState('contacts-region-picker', { url: '/region' });
 captureState('contacts-region-no-match', {
   url: '/region',
-  arrange: (preview) => preview.enterText('Search countries', 'Atlantis'),
+  arrange: (preview) => preview.enterText('Find a country', 'Atlantis'),
 });
 captureState('contacts-form-errors', {
   url: '/contacts/new',

@@ -14,7 +14,7 @@ captureState('settings-medical-card-error', {
 captureState('settings-medical-card', {
   url: '/medical-card',
   async arrange(preview) {
-    await preview.pressControl('Add your details');
+    await preview.pressControl('Add details');
     await preview.enterText('Your name', 'Sample Hiker');
     await preview.enterText(
       'Medical notes',

@@ -12,12 +12,14 @@ import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { IconTile } from '../../ui/icon';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/theme';
 
 /** A longer number does not fit one line of display type. */
 const MAX_DISPLAY_NUMBER_LENGTH = 6;
 
 export function CallUnavailableSheet(): ReactElement {
   const { clipboard, toasts } = useServices();
+  const isLargeText = useIsLargeText();
   const failedCall = useStore(failedCallStore, (state) => state.failedCall);
   useEffect(() => () => failedCallStore.setState({ failedCall: null }), []);
   if (!failedCall) return <NotFoundScreen />;
@@ -30,29 +32,32 @@ export function CallUnavailableSheet(): ReactElement {
 
   return (
     <SheetScreen
-      title="Cannot call"
+      title="Call"
       footer={<Button label="Copy number" icon={Copy} onPress={copyNumber} />}
     >
-      <Card background="instrument">
-        <Text
-          variant={phoneNumber.length > MAX_DISPLAY_NUMBER_LENGTH ? 'title' : 'display'}
-          color="onInstrument"
-          isCentered
-          selectable
-        >
-          {phoneNumber}
-        </Text>
-        {recipient ? (
-          <Text color="onInstrument" isCentered>
-            {recipient}
-          </Text>
-        ) : null}
-      </Card>
       <EmptyState
-        image={<IconTile icon={PhoneOff} tone="amber" size={88} isRound />}
+        image={!isLargeText && <IconTile icon={PhoneOff} tone="amber" size={88} isRound />}
         title="Calling is not available on this device"
-        message="Dial this number on another phone, or copy it into a calling app."
-      />
+      >
+        <Card background="instrument">
+          <Text
+            variant={phoneNumber.length > MAX_DISPLAY_NUMBER_LENGTH ? 'title' : 'display'}
+            color="onInstrument"
+            isCentered
+            selectable
+          >
+            {phoneNumber}
+          </Text>
+          {recipient ? (
+            <Text color="onInstrument" isCentered>
+              {recipient}
+            </Text>
+          ) : null}
+        </Card>
+        <Text color="textMuted" isCentered>
+          Dial it on another phone, or copy it into a calling app.
+        </Text>
+      </EmptyState>
     </SheetScreen>
   );
 }

@@ -43,7 +43,7 @@ export function ContactFields({ form }: ContactFieldsProps): ReactElement {
       <TextField
         ref={phoneField}
         label="Phone number"
-        hint="Start with + and the country code, so that it works abroad."
+        hint="Add + and the country code to call from abroad."
         value={values.phone}
         error={errors.phone}
         maxCharacters={MAX_PHONE_INPUT_CHARACTERS}

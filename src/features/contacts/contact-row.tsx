@@ -10,13 +10,15 @@ import { ListRow } from '../../ui/list';
 import { Text } from '../../ui/text';
 import { CONTACT_TYPE_STYLES } from './contact-types';
 
+/** Keeps an international number on one line of a 320-point screen. */
+const NUMBER_MAX_FONT_SCALE = 1.6;
+
 export function ContactRow({ contact }: { contact: Contact }): ReactElement {
   const dial = useDial();
   const { label, icon, tone } = CONTACT_TYPE_STYLES[contact.type];
   return (
     <ListRow
       title={contact.name}
-      subtitle={`${label} · ${contact.phone}`}
       label={[`Call ${contact.name}`, label, contact.phone, contact.note]
         .filter(Boolean)
         .join(', ')}
@@ -30,6 +32,9 @@ export function ContactRow({ contact }: { contact: Contact }): ReactElement {
       }
       onPress={() => dial(contact.phone, contact.name)}
     >
+      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={NUMBER_MAX_FONT_SCALE}>
+        {`${label} · ${contact.phone}`}
+      </Text>
       {contact.note ? (
         <Text variant="caption" color="textMuted" numberOfLines={3}>
           {contact.note}

@@ -27,7 +27,7 @@ function EmptyContacts(): ReactElement {
     <ListGroup>
       <ListRow
         title="Add family, insurer or guide numbers"
-        subtitle="One tap calls them. They stay on this phone."
+        subtitle="Then one tap calls them"
         leading={<IconTile icon={UserPlus} tone="green" />}
         onPress={openNewContact}
       />

@@ -71,8 +71,13 @@ export function OfficialNumberTile(props: OfficialNumberTileProps): ReactElement
         </View>
       </Row>
       <Text variant="caption" color="textMuted">
-        {note ? `${label} · ${note}` : label}
+        {label}
       </Text>
+      {note ? (
+        <Text variant="small" color="textMuted">
+          {note}
+        </Text>
+      ) : null}
     </TouchableCard>
   );
 }

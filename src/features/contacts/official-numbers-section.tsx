@@ -82,12 +82,12 @@ export function OfficialNumbersSection(): ReactElement {
   return (
     <Column gap={10}>
       <SectionHeader title="Official numbers" action={<RegionButton region={region} />} />
-      <PreferencesErrorBanner />
       {region ? (
         <RegionGroup region={region} />
       ) : (
         <FallbackNumberNotice title="Choose your country or region to see its numbers" />
       )}
+      <PreferencesErrorBanner />
       {!isRegionChosen && region?.code !== CHINA.code && <ChinaGroup />}
     </Column>
   );

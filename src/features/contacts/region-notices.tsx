@@ -10,6 +10,7 @@ import type { Region } from '../../content/regions';
 import { FALLBACK_EMERGENCY_NUMBER } from '../../domain/contacts/official-numbers';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { useIsLargeText } from '../../ui/theme';
 
 export function RegionSwitchOffer({ region }: { region: Region }): ReactElement | null {
   const { preferences } = useStores();
@@ -20,7 +21,6 @@ export function RegionSwitchOffer({ region }: { region: Region }): ReactElement 
       tone="amber"
       icon={Globe}
       title={`Your time zone now suggests ${offeredRegion.name}`}
-      message="Emergency numbers differ between countries."
       isAlert
     >
       <Button
@@ -42,20 +42,26 @@ export function RegionSwitchOffer({ region }: { region: Region }): ReactElement 
 /** For an unknown region, and for one without a general or an ambulance number. */
 export function FallbackNumberNotice({ title }: { title: string }): ReactElement {
   const dial = useDial();
+  // Large text would push a button below the notice off the screen.
+  const isButtonFirst = useIsLargeText();
+  const callButton = (
+    <Button
+      label={`Call ${FALLBACK_EMERGENCY_NUMBER}`}
+      icon={Phone}
+      variant="danger"
+      onPress={() => dial(FALLBACK_EMERGENCY_NUMBER, 'Emergency services')}
+    />
+  );
   return (
-    <Banner
-      tone="amber"
-      icon={TriangleAlert}
-      title={title}
-      message={`Try ${FALLBACK_EMERGENCY_NUMBER}. Many mobile networks route it to emergency services.`}
-    >
-      <Button
-        label={`Call ${FALLBACK_EMERGENCY_NUMBER}`}
-        icon={Phone}
-        variant="danger"
-        style={{ flexGrow: 1 }}
-        onPress={() => dial(FALLBACK_EMERGENCY_NUMBER, 'Emergency services')}
+    <>
+      {isButtonFirst && callButton}
+      <Banner
+        tone="amber"
+        icon={TriangleAlert}
+        title={title}
+        message={`Try ${FALLBACK_EMERGENCY_NUMBER}. Many mobile networks route it to emergency services.`}
       />
-    </Banner>
+      {!isButtonFirst && callButton}
+    </>
   );
 }

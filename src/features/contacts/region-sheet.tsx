@@ -93,7 +93,7 @@ export function RegionSheet(): ReactElement {
   return (
     <SheetScreen title="Country or region" isScrollable={false}>
       <View style={styles.search}>
-        <SearchField label="Search countries" value={query} onChangeText={setQuery} />
+        <SearchField label="Find a country" value={query} onChangeText={setQuery} />
       </View>
       <FlatList
         data={regions}

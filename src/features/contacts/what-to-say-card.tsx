@@ -1,25 +1,43 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import RadioTower from 'lucide-react-native/icons/radio-tower';
+import Mountain from 'lucide-react-native/icons/mountain';
+import Phone from 'lucide-react-native/icons/phone';
+import Satellite from 'lucide-react-native/icons/satellite';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PositionSummary } from '../../common/location/position-summary';
-import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { Icon, IconTile } from '../../ui/icon';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useIsLargeText } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 const NO_SIGNAL_ADVICE = [
-  'Try the call anyway: another network may carry it.',
-  'Try a text: it needs less signal.',
-  'Move higher only if it is safe.',
-  "Use your phone's satellite SOS if it has one.",
+  { icon: Phone, text: 'Try the call anyway. Another network may carry it.' },
+  { icon: MessageSquareText, text: 'Try a text. It needs less signal.' },
+  { icon: Mountain, text: 'Move higher only if it is safe.' },
+  { icon: Satellite, text: "Use your phone's satellite SOS if it has one." },
 ];
+
+function NoSignalAdvice(): ReactElement {
+  const isLargeText = useIsLargeText();
+  return (
+    <Card background="minorMuted">
+      <Text color="minor" role="heading" isStrong>
+        If there is no signal
+      </Text>
+      {NO_SIGNAL_ADVICE.map(({ icon, text }) => (
+        <Row key={text} gap={10}>
+          {!isLargeText && <Icon icon={icon} color="minor" />}
+          <Text variant="caption">{text}</Text>
+        </Row>
+      ))}
+    </Card>
+  );
+}
 
 function CallTopic({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
@@ -39,17 +57,12 @@ function CallScript(): ReactElement {
         <PositionSummary />
       </CallTopic>
       <CallTopic title="2. What happened">
-        <Text color="textMuted">Say whether they are awake and breathing.</Text>
+        <Text color="textMuted">Say if they are awake and breathing.</Text>
       </CallTopic>
       <CallTopic title="3. How many people">
-        <Text color="textMuted">Say how many are hurt, and how many are with you.</Text>
+        <Text color="textMuted">Say how many of you need help.</Text>
       </CallTopic>
-      <Banner
-        tone="blue"
-        icon={RadioTower}
-        title="If there is no signal"
-        message={NO_SIGNAL_ADVICE.join('\n')}
-      />
+      <NoSignalAdvice />
     </Column>
   );
 }

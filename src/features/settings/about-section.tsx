@@ -34,15 +34,17 @@ export function AboutSection(): ReactElement {
   return (
     <Column gap={10}>
       <SectionHeader title="About" action={version} />
-      <Card style={{ gap: 14 }}>
-        {ABOUT_ENTRIES.map(({ title, text }) => (
-          <Column key={title} gap={2}>
-            <Text isStrong>{title}</Text>
-            <Text variant="caption" color="textMuted">
-              {text}
-            </Text>
-          </Column>
-        ))}
+      <Card>
+        <Column gap={14}>
+          {ABOUT_ENTRIES.map(({ title, text }) => (
+            <Column key={title} gap={2}>
+              <Text isStrong>{title}</Text>
+              <Text variant="caption" color="textMuted">
+                {text}
+              </Text>
+            </Column>
+          ))}
+        </Column>
       </Card>
     </Column>
   );

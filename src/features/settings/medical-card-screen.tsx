@@ -58,7 +58,7 @@ function EmptyDetails(): ReactElement {
 function EditButton({ hasDetails }: { hasDetails: boolean }): ReactElement {
   return (
     <Button
-      label={hasDetails ? 'Edit details' : 'Add your details'}
+      label={hasDetails ? 'Edit details' : 'Add details'}
       icon={Pencil}
       variant={hasDetails ? 'secondary' : 'primary'}
       onPress={() => router.navigate('/profile')}

@@ -1,0 +1,24 @@
+import { expect } from '@playwright/test';
+
+import { test } from '../browser/preview-test';
+
+test('shows the notes saved in Settings on the medical card', async ({ preview }) => {
+  await preview.open({ url: '/settings' });
+  await preview.enterText('Medical notes', 'Allergic to penicillin');
+  await preview.pressControl('Save');
+  await expect.poll(async () => (await preview.getDeviceState()).toastTitle).toBe('Details saved');
+
+  await preview.open({ url: '/medical-card' });
+
+  await expect(preview.getText('Allergic to penicillin')).toBeVisible();
+});
+
+test('completes a task of "Before you set out"', async ({ preview }) => {
+  await preview.open({ url: '/trips' });
+
+  await preview.pressControl('Add your name and medical notes');
+  await preview.enterText('Your name', 'Sample Hiker');
+  await preview.pressControl('Save');
+
+  await expect(preview.getControl('Add your name and medical notes, done')).toBeVisible();
+});
