@@ -22,3 +22,12 @@ test('completes a task of "Before you set out"', async ({ preview }) => {
 
   await expect(preview.getControl('Add your name and medical notes, done')).toBeVisible();
 });
+
+test('returns to the SOS hub from the location task', async ({ preview }) => {
+  await preview.open({ url: '/trips' });
+  await preview.pressControl('Try your location');
+
+  await preview.pressControl('Back');
+
+  await expect(preview.getControl('SOS', 'heading')).toBeVisible();
+});

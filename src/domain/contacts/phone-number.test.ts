@@ -27,6 +27,7 @@ test.each([
   ['a bracketed area code', '(020) 7946 0958', '02079460958'],
   ['a bracketed national prefix alone', '(0)20 7946 0958', '02079460958'],
   ['the zero that Italy dials', '+39 (06) 1234 5678', '+390612345678'],
+  ['a repeated grouping after 00', '0044 207 9460 958', '00442079460958'],
   ['20 characters', '+1234567890123456789', '+1234567890123456789'],
 ])('accepts a number with %s', (_description, input, expectedNumber) => {
   expect(parsePhoneNumber(input)).toEqual({ status: 'valid', phoneNumber: expectedNumber });
@@ -52,6 +53,7 @@ test.each([
   ['202 555 0142, 202 555 0143', 'multipleNumbers'],
   ['202 555 0142 or 202 555 0143', 'multipleNumbers'],
   ['555 0142\n555 0143', 'multipleNumbers'],
+  ['555 0142 555 0143', 'multipleNumbers'],
   ['555-0142 555-0143', 'multipleNumbers'],
   ['202 555 0142 202 555 0143', 'multipleNumbers'],
   ['+1 202 555 0142 +1 202 555 0143', 'multipleNumbers'],

@@ -77,8 +77,15 @@ function countDigits(text: string): number {
   return text.replace(/\D/g, '').length;
 }
 
+/** Two local numbers with the same grouping, as in "555 0142 555 0143". */
+function hasRepeatedGrouping(text: string): boolean {
+  if (/^\(?(?:\+|00|011)/.test(text)) return false;
+  const repeatedGrouping = /^(.+) \1$/.exec(text.replace(/\d/g, '0'))?.[1] ?? '';
+  return countDigits(repeatedGrouping) >= MIN_LOCAL_NUMBER_DIGITS;
+}
+
 function hasMultipleNumbers(text: string): boolean {
-  if (NUMBER_LIST_PATTERN.test(text)) return true;
+  if (NUMBER_LIST_PATTERN.test(text) || hasRepeatedGrouping(text)) return true;
   const groups = text.split(' ');
   const longGroups = groups.filter((group) => countDigits(group) >= MIN_LOCAL_NUMBER_DIGITS);
   const digitCount = countDigits(text.replace(/^(?:00|011)/, ''));
