@@ -97,3 +97,11 @@ captureState('contacts-form-save-error', {
     await preview.pressControl('Save');
   },
 });
+captureState('contacts-call-button-switch', {
+  url,
+  async arrange(preview) {
+    await chooseRegion(preview, 'United Kingdom');
+    await preview.open({ url: '/first-aid/fa-cpr-adult', settings: { timeZone: 'Europe/Oslo' } });
+  },
+  scrollTo: 'Switch to Norway',
+});

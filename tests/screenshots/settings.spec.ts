@@ -28,5 +28,5 @@ captureState('settings-medical-card', {
 captureState('settings-preparation', {
   url: '/trips',
   settings: { cameraPermission: 'granted', locationPermission: 'granted' },
-  scrollTo: 'Before you set out',
+  scrollTo: 'Region',
 });

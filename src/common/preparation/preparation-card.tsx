@@ -41,7 +41,7 @@ function Checklist(): ReactElement {
   const { preferences } = useStores();
   const tasks = usePreparationTasks();
   const doneCount = tasks.filter((task) => task.isDone).length;
-  const advice = doneCount === tasks.length ? 'You are ready' : 'Do these while it is calm';
+  const advice = doneCount === tasks.length ? 'All done' : 'Now, not in an emergency';
   return (
     <Card isFlush>
       <Row gap={0} style={styles.header}>
