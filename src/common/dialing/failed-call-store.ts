@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-export interface FailedCall {
+interface FailedCall {
   phoneNumber: string;
   /** Whose number it is. */
   recipient?: string;

@@ -41,7 +41,6 @@ function Checklist(): ReactElement {
   const { preferences } = useStores();
   const tasks = usePreparationTasks();
   const doneCount = tasks.filter((task) => task.isDone).length;
-  const advice = doneCount === tasks.length ? 'All done' : 'Now, not in an emergency';
   return (
     <Card isFlush>
       <Row gap={0} style={styles.header}>
@@ -50,7 +49,7 @@ function Checklist(): ReactElement {
             Before you set out
           </Text>
           <Text variant="caption" color="textMuted">
-            {`${doneCount} of ${tasks.length} · ${advice}`}
+            {`${doneCount} of ${tasks.length} done`}
           </Text>
         </Column>
         <IconButton

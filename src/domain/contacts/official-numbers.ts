@@ -29,7 +29,7 @@ const SERVICE_NAMES: Record<EmergencyService, string> = {
 };
 
 /** One service of a region, as the sources list it. */
-export interface ServiceNumber {
+interface ServiceNumber {
   service: EmergencyService;
   number: string;
   /** Two sources agree on the service as well as on the number. */
