@@ -13,6 +13,15 @@ jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 
 const IS_IOS = Platform.OS === 'ios';
 
+function getTabBar() {
+  const roleProps = IS_IOS ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+  return screen.UNSAFE_getByProps({ ...roleProps, collapsable: false });
+}
+
+function getKeyboardDock() {
+  return screen.UNSAFE_root.find(({ props }) => props.enabled && props.offset);
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 test.each(['/', '/unknown'])('hides the splash screen after a launch at %s', async (url) => {
@@ -50,10 +59,7 @@ test('limits the back swipe to the edge of the screen', async () => {
 test("keeps the tabs inside an unflattened container with the platform's tab bar role", async () => {
   await renderApp();
 
-  const roleProps = IS_IOS ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
-  const tabBar = screen.UNSAFE_getByProps({ ...roleProps, collapsable: false });
-
-  expect(within(tabBar).getAllByRole('tab')).toHaveLength(5);
+  expect(within(getTabBar()).getAllByRole('tab')).toHaveLength(5);
 });
 
 test("lets the keyboard cover only the safe area padding of a sheet's footer", async () => {
@@ -63,9 +69,16 @@ test("lets the keyboard cover only the safe area padding of a sheet's footer", a
     nativeEvent: { insets: { top: 59, right: 0, bottom: 34, left: 0 } },
   });
 
-  const dock = screen.UNSAFE_root.find(({ props }) => props.enabled && props.offset);
-  expect(dock.props.offset).toEqual({ opened: 22 });
+  expect(getKeyboardDock().props.offset).toEqual({ opened: 22 });
   expect(screen.UNSAFE_queryByProps({ extraKeyboardSpace: -22 })).not.toBeNull();
+});
+
+test("raises a tab screen's footer by the keyboard's height less the tab bar's", async () => {
+  await renderApp({ url: '/sos/morse' });
+
+  fireEvent(getTabBar(), 'layout', { nativeEvent: { layout: { height: 94 } } });
+
+  expect(getKeyboardDock().props.offset).toEqual({ opened: 94 });
 });
 
 if (IS_IOS) {

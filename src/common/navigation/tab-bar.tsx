@@ -1,10 +1,10 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import BriefcaseMedical from 'lucide-react-native/icons/briefcase-medical';
 import Phone from 'lucide-react-native/icons/phone';
 import Route from 'lucide-react-native/icons/route';
 import Siren from 'lucide-react-native/icons/siren';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Icon } from '../../ui/icon';
@@ -29,6 +29,7 @@ const BAR_ROLE_PROPS: ViewProps =
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const colors = useColors();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
   const selectedRouteName = state.routes[state.index]?.name;
 
   function selectTab(routeName: string): void {
@@ -43,6 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       {...BAR_ROLE_PROPS}
       // View flattening would otherwise mount the tabs outside this container.
       collapsable={false}
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[
         styles.bar,
         { paddingBottom: insets.bottom, backgroundColor: colors.surface },

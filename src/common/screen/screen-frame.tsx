@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,7 +14,7 @@ const FOOTER_PADDING = 12;
 const FOCUSED_FIELD_MARGIN = 48;
 
 export interface ScreenContentProps {
-  /** The main actions. They stay visible below the body, and above the keyboard on a sheet. */
+  /** The main actions. They stay visible below the body, and above the keyboard. */
   footer?: ReactNode;
   /** `false` when `children` is a virtualized list, which then uses `SCREEN_CONTENT_STYLE`. */
   isScrollable?: boolean;
@@ -28,7 +29,7 @@ interface ScreenFrameProps extends ScreenContentProps {
 
 /** The header, the body, the bars of running signals and timers, and the footer. */
 export function ScreenFrame(props: ScreenFrameProps): ReactElement {
-  const { footer, isScrollable = true, isFooterAboveKeyboard = false } = props;
+  const { footer, isScrollable = true, isFooterAboveKeyboard = Boolean(footer) } = props;
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const bottomInset = useIsInsideTabs() ? 0 : insets.bottom;
@@ -38,6 +39,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
   const coveredDockHeight = isFooterAboveKeyboard
     ? Math.max(0, bottomPadding - FOOTER_PADDING)
     : dockHeight;
+  const coveredHeight = coveredDockHeight + (use(BottomTabBarHeightContext) ?? 0);
 
   return (
     // An iOS form sheet resizes a scroll view that is its direct child; this view stays between.
@@ -51,7 +53,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
           style={styles.fill}
           contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.body]}
           bottomOffset={dockHeight - coveredDockHeight + FOCUSED_FIELD_MARGIN}
-          extraKeyboardSpace={-coveredDockHeight}
+          extraKeyboardSpace={-coveredHeight}
           keyboardShouldPersistTaps="handled"
         >
           {props.children}
@@ -61,7 +63,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
       )}
       <KeyboardStickyView
         enabled={isFooterAboveKeyboard}
-        offset={{ opened: coveredDockHeight }}
+        offset={{ opened: coveredHeight }}
         onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)}
         style={{ paddingBottom: bottomPadding, backgroundColor: colors.background }}
       >
