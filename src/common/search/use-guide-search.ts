@@ -1,10 +1,13 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { createGuideIndex, extendGuideIndex } from '../../content/search/guide-index';
+import {
+  createGuideIndex,
+  extendGuideIndex,
+  INDEXING_SLICE_MS,
+} from '../../content/search/guide-index';
 import { searchGuides, type Corpus, type SearchResults } from '../../content/search/search-guides';
 
 const TYPING_PAUSE_MS = 200;
-const INDEXING_SLICE_MS = 10;
 
 /** Shared by both tabs, and empty until a search field is first used. */
 const guideIndex = createGuideIndex();

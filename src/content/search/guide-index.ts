@@ -6,6 +6,9 @@ import type { Guide } from '../schemas';
 import { createDictionary, type Dictionary } from './spelling';
 import { getPhrase, isStopWord, listPairTerms, listTerms, splitWords } from './terms';
 
+/** How long indexing may hold the thread before it yields to typing. */
+export const INDEXING_SLICE_MS = 10;
+
 const FIELD_NAMES = ['title', 'signs', 'keywords', 'steps', 'advice'] as const;
 
 export type FieldName = (typeof FIELD_NAMES)[number];
