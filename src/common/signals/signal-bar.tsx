@@ -78,7 +78,7 @@ export function SignalBar(): ReactElement | null {
 
 const styles = StyleSheet.create({
   bar: {
-    marginHorizontal: SCREEN_MARGIN / 2,
+    marginHorizontal: SCREEN_MARGIN,
     marginVertical: 6,
     borderRadius: RADIUS.control,
     borderWidth: 1,

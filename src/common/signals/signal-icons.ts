@@ -1,7 +1,7 @@
 import Flashlight from 'lucide-react-native/icons/flashlight';
-import Megaphone from 'lucide-react-native/icons/megaphone';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Siren from 'lucide-react-native/icons/siren';
+import Whistle from 'lucide-react-native/icons/whistle';
 
 import type { IconComponent } from '../../ui/icon';
 import type { SignalTool } from './signal-state';
@@ -10,5 +10,5 @@ export const SIGNAL_ICONS: Record<SignalTool, IconComponent> = {
   flashlight: Flashlight,
   strobe: Siren,
   morse: RadioTower,
-  whistle: Megaphone,
+  whistle: Whistle,
 };

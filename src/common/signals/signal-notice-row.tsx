@@ -1,5 +1,4 @@
 import BatteryLow from 'lucide-react-native/icons/battery-low';
-import CirclePause from 'lucide-react-native/icons/circle-pause';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import X from 'lucide-react-native/icons/x';
@@ -20,10 +19,10 @@ import type { SignalNotice } from './signal-text';
 import { useSignalActions } from './use-signal-actions';
 import { useSignalState } from './use-signal-state';
 
-const NOTICE_ICONS: Record<SignalNoticeKind, IconComponent> = {
+/** An interruption shares its line with Restart, which leaves no room for an icon. */
+const NOTICE_ICONS: Partial<Record<SignalNoticeKind, IconComponent>> = {
   torchFailure: FlashlightOff,
   whistleFailure: VolumeX,
-  interruption: CirclePause,
   lowBattery: BatteryLow,
 };
 
@@ -68,6 +67,7 @@ export function SignalNoticeRow({ notice }: { notice: SignalNotice }): ReactElem
   const isLargeText = useIsLargeText();
   const actions = useNoticeActions(notice.kind);
   const areActionsInline = !notice.message && !isLargeText;
+  const icon = isLargeText ? undefined : NOTICE_ICONS[notice.kind];
   const buttons = actions.map((action, index) => (
     <InstrumentButton key={action.label} {...action} isFilled={index === 0} />
   ));
@@ -80,7 +80,7 @@ export function SignalNoticeRow({ notice }: { notice: SignalNotice }): ReactElem
           gap={10}
           style={[styles.content, !areActionsInline && styles.multilineContent]}
         >
-          {!isLargeText && <Icon icon={NOTICE_ICONS[notice.kind]} color="signal" />}
+          {icon && <Icon icon={icon} color="signal" />}
           <Column isFlexible gap={1}>
             <Text
               variant={notice.message ? 'body' : 'caption'}
@@ -107,7 +107,7 @@ export function SignalNoticeRow({ notice }: { notice: SignalNotice }): ReactElem
         </Touchable>
       </Row>
       {!areActionsInline && buttons.length > 0 && (
-        <Row isWrapping style={[styles.actions, !isLargeText && styles.indented]}>
+        <Row isWrapping style={[styles.actions, icon && styles.indented]}>
           {buttons}
         </Row>
       )}

@@ -14,7 +14,7 @@ interface TimelineListener<Step> {
   onEnd?(): void;
 }
 
-export interface StepPosition {
+interface StepPosition {
   stepIndex: number;
   /** The scheduled start of this step, relative to the start of playback. */
   startMs: number;

@@ -7,7 +7,7 @@ const DASH_WIDTH_FACTOR = 2.8;
 const PENDING_COLOR = '#45514A';
 const SENT_COLOR = '#94752F';
 
-export interface MarkProgress {
+interface MarkProgress {
   markIndex: number;
   isOn: boolean;
 }

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
 import type { DeviceSettings } from '../../../dev/fakes/device-settings';
+import { createPreparedPhone } from '../../../tests/support/prepared-phone';
 import {
   advanceTime,
   enterText,
@@ -213,4 +214,37 @@ describe('signal bar', () => {
 
     expect(announce.mock.calls).toEqual([['Whistle on'], ['Whistle off']]);
   });
+});
+
+describe('during a trip', () => {
+  async function startWhistleAndOpenTrip() {
+    const phone = await createPreparedPhone({ microphonePermission: 'granted' });
+    const app = await renderApp({ url: '/sos/whistle', phone });
+    await pressControl('Start');
+    act(() => router.push('/trips/trip-1'));
+    await advanceTime(10);
+    await advanceTime(10);
+    return app;
+  }
+
+  test('the whistle writes a usage event', async () => {
+    await startWhistleAndOpenTrip();
+
+    expect(screen.getByText('Used the whistle')).toBeOnTheScreen();
+  });
+
+  test.each([true, false])(
+    'a voice note replaces the whistle only if confirmed: %s',
+    async (isConfirmed) => {
+      const app = await startWhistleAndOpenTrip();
+      await pressControl('Record voice');
+
+      await app.closeSystemScreen(isConfirmed);
+
+      expect(app.device.getState()).toMatchObject({
+        isRecording: isConfirmed,
+        isWhistleSounding: !isConfirmed,
+      });
+    },
+  );
 });

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MutedInstrumentText } from '../../../common/signals/instrument';
-import { PATTERN_NAMES } from '../../../common/signals/signal-text';
 import { useSignalActions } from '../../../common/signals/use-signal-actions';
 import { useSignalState } from '../../../common/signals/use-signal-state';
 import { useStores } from '../../../common/stores-context';
@@ -23,7 +22,7 @@ export function StrobeCard(): ReactElement {
   const isLargeText = useIsLargeText();
   const isRunning = useSignalState((state) => state.light?.tool === 'strobe');
   const patternId = useSignalState((state) => (isRunning ? state.distress.patternId : 'sos'));
-  const subtitle = isRunning ? `On: ${PATTERN_NAMES[patternId]}` : 'Flashes until you stop it';
+  const subtitle = isRunning ? 'Flashing now' : 'Flashes until you stop it';
 
   function startContinuousSos(): void {
     signals.updateDistress(CONTINUOUS_SOS);

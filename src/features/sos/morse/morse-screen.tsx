@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { DetailScreen } from '../../../common/screen/detail-screen';
 import { ScreenToolsContext } from '../../../common/signals/signal-bar';
@@ -16,7 +16,7 @@ import { ListGroup } from '../../../ui/list';
 import { SwitchRow } from '../../../ui/switch-row';
 import { Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
-import { SCREEN_MARGIN, useIsLargeText } from '../../../ui/theme';
+import { SCREEN_MARGIN } from '../../../ui/theme';
 import { StartStopButton } from '../start-stop-button';
 import { MorseDisplay } from './morse-display';
 import { SpeedSlider } from './speed-slider';
@@ -46,7 +46,8 @@ export function MorseScreen(): ReactElement {
   const { text, unitDurationMs, isRepeating } = useSignalState((state) => state.morse);
   const isRunning = useSignalState((state) => state.light?.tool === 'morse');
   const characters = useMemo(() => encodeMorse(text), [text]);
-  const isLargeText = useIsLargeText();
+  // Side by side, the two options fit a narrow screen only at the default text size.
+  const isStacked = useWindowDimensions().fontScale > 1;
   const isPlayable = hasPlayableCharacter(characters);
 
   function playMessage(output: Light['output']): void {
@@ -91,8 +92,8 @@ export function MorseScreen(): ReactElement {
             unitDurationMs={unitDurationMs}
             onChange={(durationMs) => signals.updateMorse({ unitDurationMs: durationMs })}
           />
-          <Column gap={10} style={!isLargeText && styles.options}>
-            <Column isFlexible={!isLargeText}>
+          <Column gap={10} style={!isStacked && styles.options}>
+            <Column isFlexible={!isStacked}>
               <ListGroup>
                 <SwitchRow
                   title="Repeat"
