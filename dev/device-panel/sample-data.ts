@@ -13,7 +13,7 @@ import { summarizeLevels } from '../../src/domain/trips/waveform';
 import type { Services } from '../../src/services/services';
 import { createClipContent } from '../fakes/fake-audio';
 import { createTemporaryFile, type FakeDisk } from '../fakes/fake-disk';
-import { createPhotoContent } from '../fakes/fake-photos';
+import { createSamplePhoto } from './sample-photo';
 import {
   SAMPLE_CONTACTS,
   SAMPLE_PROFILE,
@@ -65,7 +65,7 @@ async function insertEvent(
     case 'photo':
       return insertMediaEntry(sql, services.files, {
         tripId,
-        temporaryUri: createTemporaryFile(disk, 'jpg', createPhotoContent(disk.files.size)),
+        temporaryUri: createTemporaryFile(disk, 'jpg', createSamplePhoto(disk.files.size)),
         entry: { ...item, kind: 'photo' },
       });
     case 'voice': {

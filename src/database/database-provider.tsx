@@ -31,7 +31,11 @@ export function DatabaseProvider({ client, children }: DatabaseProviderProps): R
   useEffect(() => startTripMaintenance(client, services), [client, services]);
 
   useEffect(() => {
-    const invalidateQueries = (): void => void queryClient.invalidateQueries();
+    function invalidateQueries(): void {
+      // A screen that opens later must not take its initial state from outdated data.
+      void queryClient.resetQueries({ type: 'inactive' });
+      void queryClient.invalidateQueries();
+    }
     const unsubscribers = [client.onReady(invalidateQueries), client.onWrite(invalidateQueries)];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }, [client, queryClient]);

@@ -18,7 +18,7 @@ export function usePagedQuery<Item>(
   listPage: (sql: SqlExecutor, previousItem: Item | null) => Promise<Item[]>,
 ): PagedQuery<Item> {
   const database = useDatabase();
-  const { data, isError, fetchNextPage } = useInfiniteQuery({
+  const { data, isError, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey,
     initialPageParam: null as Item | null,
     queryFn: ({ pageParam }) => database.read((sql) => listPage(sql, pageParam as Item | null)),
@@ -28,7 +28,9 @@ export function usePagedQuery<Item>(
   return {
     data: useMemo(() => data?.pages.flat(), [data]),
     isError,
-    // Canceling would drop the refetch that follows a write.
-    loadNextPage: () => void fetchNextPage({ cancelRefetch: false }),
+    loadNextPage() {
+      // Canceling would drop the refetch that follows a write.
+      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+    },
   };
 }

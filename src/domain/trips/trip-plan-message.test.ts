@@ -1,5 +1,9 @@
 import { buildTrip } from '../../database/test-support/trip-builders';
-import { buildTripPlanMessage } from './trip-plan-message';
+import {
+  appendNotesParagraph,
+  buildTripPlanMessage,
+  removeNotesParagraph,
+} from './trip-plan-message';
 
 const TRIP = buildTrip({
   startDate: '2027-01-10',
@@ -27,4 +31,16 @@ test('refers to no deadline when the trip has no end date', () => {
 
 test('omits the notes', () => {
   expect(buildTripPlanMessage(TRIP)).not.toContain(TRIP.notes);
+});
+
+test('keeps text that follows the notes when they are removed', () => {
+  const message = `${appendNotesParagraph('Plan', TRIP.notes)}\nThanks`;
+
+  expect(removeNotesParagraph(message, TRIP.notes)).toBe('Plan\nThanks');
+});
+
+test('removes notes that the user has edited', () => {
+  const message = appendNotesParagraph('Plan', TRIP.notes).replace('mat', 'stone');
+
+  expect(removeNotesParagraph(message, TRIP.notes)).toBe('Plan');
 });

@@ -4,6 +4,8 @@ import { formatExpectedReturn, formatFullDate } from './trip-text';
 /** Above the longest generated message, whose notes have up to 2,000 characters. */
 export const MAX_TRIP_PLAN_CHARACTERS = 4000;
 
+const NOTES_PREFIX = '\n\nNotes: ';
+
 const OVERDUE_ACTION =
   'try to call me. If you cannot reach me, call the emergency services where I am travelling, say that I am overdue, and give them this plan.';
 
@@ -26,6 +28,17 @@ export function buildTripPlanMessage(trip: TripInput): string {
   ].join('\n');
 }
 
-export function formatNotesParagraph(notes: string): string {
-  return `\n\nNotes: ${notes}`;
+export function hasNotesParagraph(message: string): boolean {
+  return message.includes(NOTES_PREFIX);
+}
+
+export function appendNotesParagraph(message: string, notes: string): string {
+  return message + NOTES_PREFIX + notes;
+}
+
+/** Edited notes have no known end, so they are removed up to the end of `message`. */
+export function removeNotesParagraph(message: string, notes: string): string {
+  const paragraph = NOTES_PREFIX + notes;
+  if (message.includes(paragraph)) return message.replace(paragraph, '');
+  return message.split(NOTES_PREFIX)[0] ?? '';
 }

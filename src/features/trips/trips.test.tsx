@@ -14,6 +14,10 @@ import {
 const STATUS_QUERY = "SELECT id || ':' || status FROM trips ORDER BY id";
 const MICROPHONE_GRANTED = { microphonePermission: 'granted' as const };
 
+afterEach(() => {
+  jest.spyOn(console, 'warn').mockRestore();
+});
+
 describe('trips list', () => {
   test('shows the empty state', async () => {
     await renderTrips({ trips: [], url: '/trips' });
@@ -22,6 +26,7 @@ describe('trips list', () => {
   });
 
   test('recovers from a database error with Retry', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => undefined);
     const app = await renderTrips({ url: '/trips', settings: { storage: 'corrupt' } });
     await app.setDeviceState({ storage: 'working' });
 
@@ -153,6 +158,34 @@ describe('trip detail', () => {
     expect(screen.getByText('Nothing logged yet')).toBeOnTheScreen();
   });
 
+  test('opens a photo that was added after the viewer was last open', async () => {
+    const app = await renderTrips({
+      seed: ({ disk, mediaStore }) => mediaStore.saveMedia([capturePhoto(disk, 'photo')]),
+    });
+    await pressControl(/^Photo from/);
+    await pressControl('Close');
+    jest.setSystemTime(new Date(2999, 0, 1, 7, 30));
+    await choosePhotoAction('Pick from library');
+    await app.closeSystemScreen(true);
+
+    await pressControl('Photo from 07:30');
+
+    expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+  });
+
+  test('asks to stop a sounding whistle before recording', async () => {
+    const app = await renderTrips({ url: '/sos/whistle', settings: MICROPHONE_GRANTED });
+    await pressControl(/^Start/);
+    await navigateTo('/trips/trip');
+
+    await pressControl('Record voice');
+
+    expect(app.device.getState()).toMatchObject({
+      isRecording: false,
+      systemScreen: { request: { title: 'Stop the whistle?' } },
+    });
+  });
+
   test('saves a recording when the user leaves the screen', async () => {
     const app = await renderTrips({ settings: MICROPHONE_GRANTED });
     await pressControl('Record voice');
@@ -206,5 +239,4 @@ test('opens a guide when its usage event cannot be written', async () => {
 
   expect(screen.getByRole('heading', { name: /bowline/i })).toBeOnTheScreen();
   expect(warn).toHaveBeenCalledWith('recordUsageEvent failed with StorageFullError');
-  warn.mockRestore();
 });

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 
 import { useServices } from '../../services/services-context';
 
-export interface WriteFailure {
+interface WriteFailure {
   title: string;
   error: unknown;
 }

@@ -62,6 +62,7 @@ export function ActionMenu({ title, actions, onClose }: ActionMenuProps): ReactE
           styles.panel,
           {
             backgroundColor: colors.background,
+            borderColor: colors.border,
             paddingBottom: Math.max(insets.bottom, SCREEN_MARGIN),
           },
         ]}
@@ -95,6 +96,8 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: 12,
     paddingTop: 20,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: 0,
     paddingHorizontal: SCREEN_MARGIN,
     borderTopLeftRadius: PANEL_RADIUS,
     borderTopRightRadius: PANEL_RADIUS,

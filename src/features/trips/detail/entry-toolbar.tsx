@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconComponent } from '../../../ui/icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { RADIUS, useColors } from '../../../ui/theme';
+import { RADIUS, useColors, useIsLargeText } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 
 /** Three tools share the width, so their labels grow less than the body's text. */
@@ -16,12 +16,16 @@ const LABEL_MAX_FONT_SCALE = 1.4;
 
 interface ToolButtonProps {
   label: string;
+  /** Shown in place of `label` with large text. */
+  shortLabel: string;
   icon: IconComponent;
   isDisabled?: boolean;
   onPress: () => void;
 }
 
-function ToolButton({ label, icon, isDisabled, onPress }: ToolButtonProps): ReactElement {
+function ToolButton(props: ToolButtonProps): ReactElement {
+  const { label, shortLabel, icon, isDisabled, onPress } = props;
+  const isLargeText = useIsLargeText();
   const colors = useColors();
   return (
     <Touchable
@@ -38,7 +42,7 @@ function ToolButton({ label, icon, isDisabled, onPress }: ToolButtonProps): Reac
         isCentered
         maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
       >
-        {label}
+        {isLargeText ? shortLabel : label}
       </Text>
     </Touchable>
   );
@@ -55,14 +59,15 @@ export function EntryToolbar(props: EntryToolbarProps): ReactElement {
   const { isMicrophoneDenied } = props;
   return (
     <Row style={styles.toolbar}>
-      <ToolButton label="Add note" icon={Pencil} onPress={props.onAddNote} />
+      <ToolButton label="Add note" shortLabel="Note" icon={Pencil} onPress={props.onAddNote} />
       <ToolButton
         label="Record voice"
+        shortLabel="Voice"
         icon={isMicrophoneDenied ? MicOff : Mic}
         isDisabled={isMicrophoneDenied}
         onPress={props.onRecordVoice}
       />
-      <ToolButton label="Add photo" icon={Camera} onPress={props.onAddPhoto} />
+      <ToolButton label="Add photo" shortLabel="Photo" icon={Camera} onPress={props.onAddPhoto} />
     </Row>
   );
 }
@@ -70,7 +75,9 @@ export function EntryToolbar(props: EntryToolbarProps): ReactElement {
 const styles = StyleSheet.create({
   toolbar: { alignItems: 'stretch' },
   tool: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: 6,
     alignItems: 'center',
     gap: 3,
     paddingVertical: 8,

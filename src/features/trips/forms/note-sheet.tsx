@@ -55,7 +55,7 @@ function NoteForm({ title, note, writeNote }: NoteFormProps): ReactElement {
     >
       <TextField
         label="Note"
-        placeholder="What happened, or what to remember"
+        placeholder="What happened?"
         value={form.values.text}
         error={form.errors.text}
         maxCharacters={MAX_NOTE_CHARACTERS}

@@ -50,7 +50,7 @@ export function TripDateFields({ form }: { form: Form<TripFormValues> }): ReactE
       <DateField
         label="Expected return time"
         note="Optional"
-        hint="On the end date. It goes in the trip plan you can share."
+        hint="On the end date, for your trip plan."
         mode="time"
         value={
           values.expectedReturnTime === null

@@ -86,7 +86,7 @@ function TripForm({ trip }: { trip?: Trip }): ReactElement {
     >
       <TextField
         label="Title"
-        placeholder="Where are you going?"
+        placeholder="Where to?"
         value={values.title}
         error={errors.title}
         maxCharacters={MAX_TRIP_TITLE_CHARACTERS}
@@ -110,7 +110,7 @@ function TripForm({ trip }: { trip?: Trip }): ReactElement {
       <TextField
         label="Notes"
         note="Optional"
-        placeholder="Route, who is with you, where you parked"
+        placeholder="Route, companions, where you parked"
         value={values.notes}
         error={errors.notes}
         maxCharacters={MAX_TRIP_NOTES_CHARACTERS}

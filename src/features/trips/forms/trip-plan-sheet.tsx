@@ -9,9 +9,11 @@ import { SheetScreen } from '../../../common/screen/sheet-screen';
 import { useTrip } from '../../../database/trip-hooks';
 import type { Trip } from '../../../domain/trips/trip';
 import {
+  appendNotesParagraph,
   buildTripPlanMessage,
-  formatNotesParagraph,
+  hasNotesParagraph,
   MAX_TRIP_PLAN_CHARACTERS,
+  removeNotesParagraph,
 } from '../../../domain/trips/trip-plan-message';
 import { useServices } from '../../../services/services-context';
 import { Banner } from '../../../ui/banner';
@@ -30,11 +32,11 @@ function TripPlanEditor({ trip }: { trip: Trip }): ReactElement {
   const [hasUnsentEdits, setHasUnsentEdits] = useState(false);
   const [hasShareFailed, setHasShareFailed] = useState(false);
   useDiscardConfirmation(hasUnsentEdits);
-  // The switch edits the message in place, so that it never overwrites the user's other edits.
-  const notesParagraph = formatNotesParagraph(trip.notes);
 
+  /** Edits the message in place, so that the user's other edits are kept. */
   function setNotesIncluded(isIncluded: boolean): void {
-    setMessage(isIncluded ? message + notesParagraph : message.replace(notesParagraph, ''));
+    const editNotes = isIncluded ? appendNotesParagraph : removeNotesParagraph;
+    setMessage(editNotes(message, trip.notes));
   }
 
   function editMessage(text: string): void {
@@ -73,7 +75,7 @@ function TripPlanEditor({ trip }: { trip: Trip }): ReactElement {
           <SwitchRow
             title="Include trip notes"
             subtitle="Nothing from your log is shared."
-            isOn={message.includes(notesParagraph)}
+            isOn={hasNotesParagraph(message)}
             onChange={setNotesIncluded}
           />
         </Card>

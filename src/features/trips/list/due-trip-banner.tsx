@@ -51,7 +51,7 @@ export function DueTripBanner({ activeTrip, today }: DueTripBannerProps): ReactE
           />
         ) : (
           <Button
-            label="Change dates"
+            label="Edit trip"
             variant="surface"
             isCompact
             onPress={() => openTripForm(dueTrip.id)}

@@ -13,10 +13,11 @@ import { ZoomableView } from './zoomable-view';
 interface PhotoPageProps {
   photo: PhotoItem;
   size: LayoutRectangle;
+  isZoomed: boolean;
   onZoomChange: (isZoomed: boolean) => void;
 }
 
-function PhotoPage({ photo, size: { width, height }, onZoomChange }: PhotoPageProps): ReactElement {
+function PhotoPage({ photo, size: { width, height }, ...zoomProps }: PhotoPageProps): ReactElement {
   const isMissing = useIsFileMissing(photo.filePath);
   if (isMissing) {
     return (
@@ -29,7 +30,7 @@ function PhotoPage({ photo, size: { width, height }, onZoomChange }: PhotoPagePr
     );
   }
   return (
-    <ZoomableView width={width} height={height} onZoomChange={onZoomChange}>
+    <ZoomableView width={width} height={height} {...zoomProps}>
       <PrivatePhoto filePath={photo.filePath} isFullSize />
     </ZoomableView>
   );
@@ -51,6 +52,8 @@ export function PhotoPager({
 }: PhotoPagerProps): ReactElement {
   const [size, setSize] = useState<LayoutRectangle | null>(null);
   const [zoomedPhotoId, setZoomedPhotoId] = useState<string | null>(null);
+  // The viewer's buttons can leave or delete a zoomed photo.
+  if (zoomedPhotoId !== null && zoomedPhotoId !== photos[index]?.id) setZoomedPhotoId(null);
 
   return (
     <View style={styles.fill} onLayout={(event) => setSize(event.nativeEvent.layout)}>
@@ -62,7 +65,7 @@ export function PhotoPager({
           data={photos}
           horizontal
           pagingEnabled
-          scrollEnabled={zoomedPhotoId !== photos[index]?.id}
+          scrollEnabled={zoomedPhotoId === null}
           showsHorizontalScrollIndicator={false}
           initialScrollIndex={index}
           initialNumToRender={1}
@@ -80,6 +83,7 @@ export function PhotoPager({
             <PhotoPage
               photo={item}
               size={size}
+              isZoomed={item.id === zoomedPhotoId}
               onZoomChange={(isZoomed) => setZoomedPhotoId(isZoomed ? item.id : null)}
             />
           )}

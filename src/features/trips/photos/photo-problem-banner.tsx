@@ -9,7 +9,7 @@ import type { PhotoCapture, PhotoProblem } from './use-photo-capture';
 const PROBLEM_TEXTS: Record<PhotoProblem, { title: string; message: string }> = {
   permissionDenied: {
     title: 'Camera access is off',
-    message: 'Allow it in Settings to take photos here. You can still add one from your library.',
+    message: 'Allow it in Settings to take photos here.',
   },
   cameraUnavailable: {
     title: 'The camera is not available',

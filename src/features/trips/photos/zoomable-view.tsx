@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -10,6 +10,8 @@ const DOUBLE_TAP_SCALE = 2.5;
 interface ZoomableViewProps {
   width: number;
   height: number;
+  /** A change to `false` resets the zoom. */
+  isZoomed: boolean;
   onZoomChange: (isZoomed: boolean) => void;
   children: ReactNode;
 }
@@ -23,23 +25,21 @@ function clampOffset(offset: number, length: number, scale: number): number {
 
 /** Pinch or double-tap to zoom. Dragging pans only while zoomed, so that a pager can swipe. */
 export function ZoomableView(props: ZoomableViewProps): ReactElement {
-  const { width, height, onZoomChange } = props;
-  const [isZoomed, setIsZoomed] = useState(false);
+  const { width, height, isZoomed, onZoomChange } = props;
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
 
-  function reportZoom(isNowZoomed: boolean): void {
-    setIsZoomed(isNowZoomed);
-    onZoomChange(isNowZoomed);
-  }
+  useEffect(() => {
+    if (!isZoomed) scale.set(withTiming(1));
+  }, [isZoomed, scale]);
 
   const pinch = Gesture.Pinch()
     .onChange((event) => {
       scale.set(Math.min(MAX_SCALE, Math.max(1, scale.get() * event.scaleChange)));
     })
     .onEnd(() => {
-      scheduleOnRN(reportZoom, scale.get() > 1);
+      scheduleOnRN(onZoomChange, scale.get() > 1);
     });
 
   const pan = Gesture.Pan()
@@ -57,7 +57,7 @@ export function ZoomableView(props: ZoomableViewProps): ReactElement {
       offsetX.set(withTiming((width / 2 - event.x) * (targetScale - 1)));
       offsetY.set(withTiming((height / 2 - event.y) * (targetScale - 1)));
       scale.set(withTiming(targetScale));
-      scheduleOnRN(reportZoom, targetScale > 1);
+      scheduleOnRN(onZoomChange, targetScale > 1);
     });
 
   const animatedStyle = useAnimatedStyle(() => ({

@@ -42,7 +42,7 @@ export function MicrophoneDeniedBanner(): ReactElement {
   const { permissions } = useServices();
   return (
     <Banner
-      tone="neutral"
+      tone="amber"
       icon={MicOff}
       title="Microphone access is off"
       message="Allow it in Settings to record voice notes."
