@@ -9,7 +9,7 @@ import { RADIUS, useColors, useIsLargeText } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 /** The bar does not scroll, so its text grows less than the body's. */
-const MAX_FONT_SCALE = 1.25;
+export const CARE_BAR_MAX_FONT_SCALE = 1.25;
 
 interface CareBarRowProps {
   title: string;
@@ -29,7 +29,7 @@ export function CareBarRow(props: CareBarRowProps): ReactElement {
   const colors = useColors();
   const isLargeText = useIsLargeText();
   const color = isUrgent ? 'onSignal' : 'onInstrument';
-  const textProps = { color, maxFontSizeMultiplier: MAX_FONT_SCALE } as const;
+  const textProps = { color, maxFontSizeMultiplier: CARE_BAR_MAX_FONT_SCALE } as const;
   return (
     <Row
       gap={0}

@@ -1,20 +1,19 @@
 import { router, usePathname, useSegments } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import Check from 'lucide-react-native/icons/check';
-import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Timer from 'lucide-react-native/icons/timer';
 import { use, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { findFirstAidGuide } from '../../content/library';
-import { Icon, type IconComponent } from '../../ui/icon';
+import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
+import { Text } from '../../ui/text';
 import { SCREEN_MARGIN, type ColorName } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useStores } from '../stores-context';
 import { BeatPulse } from './beat-pulse';
-import { CareBarRow } from './care-bar-row';
+import { CARE_BAR_MAX_FONT_SCALE, CareBarRow } from './care-bar-row';
 import type { MetronomeSession } from './metronome';
 import { openStepMode } from './open-step-mode';
 import { PinnedCareContext } from './pinned-care-context';
@@ -38,15 +37,15 @@ function useOpenGuide(guideId: string, stepOrder: number | undefined): () => voi
 
 interface RowActionProps {
   label: string;
-  icon: IconComponent;
+  text: string;
   color: ColorName;
   onPress: () => void;
 }
 
-function RowAction({ label, icon, color, onPress }: RowActionProps): ReactElement {
+function RowAction({ label, text, color, onPress }: RowActionProps): ReactElement {
   return (
     <Touchable label={label} onPress={() => onPress()} style={styles.action}>
-      <Icon icon={icon} color={color} size={26} />
+      <Text color={color} isStrong maxFontSizeMultiplier={CARE_BAR_MAX_FONT_SCALE}>{text}</Text>
     </Touchable>
   );
 }
@@ -66,8 +65,7 @@ function MetronomeRow({ session }: { session: MetronomeSession }): ReactElement 
       action={
         <RowAction
           label="Stop the beat"
-          icon={CircleStop}
-          color="onInstrument"
+          text="Stop" color="signal"
           onPress={metronome.stopBeat}
         />
       }
@@ -95,8 +93,8 @@ function TimerRow({ timer }: { timer: RunningTimer }): ReactElement {
       action={
         isDue && (
           <RowAction
-            label={`Dismiss timer: ${definition.label}`}
-            icon={Check}
+            label={`OK, dismiss timer: ${definition.label}`}
+            text="OK"
             color="onSignal"
             onPress={() => timers.stopTimer(timer)}
           />
@@ -130,5 +128,5 @@ export function CareBar(): ReactElement | null {
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 6 },
-  action: { alignItems: 'center', justifyContent: 'center' },
+  action: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 8 },
 });

@@ -34,7 +34,7 @@ export interface CareLog {
   start(): () => void;
 }
 
-export function listIncidents({ currentIncident, earlierIncidents }: CareLogState): Incident[] {
+function listIncidents({ currentIncident, earlierIncidents }: CareLogState): Incident[] {
   return currentIncident ? [currentIncident, ...earlierIncidents] : [...earlierIncidents];
 }
 

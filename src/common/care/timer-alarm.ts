@@ -4,7 +4,7 @@ import type { Services } from '../../services/services';
 import type { RunningTimer } from './running-timers';
 
 interface TimerAlarm {
-  /** Alerts once for each due timer, and keeps the screen awake while an alert is pending. */
+  /** Alerts once for each due timer, and keeps the screen awake until it is dismissed. */
   updateTimers(timers: readonly RunningTimer[]): void;
   release(): void;
 }

@@ -5,7 +5,7 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { formatClockTime } from '../time-format';
 
 /** `10 Jan`, with the year when it is not the year of `now`. */
-export function formatEventDate(epochMs: number, now: number): string {
+function formatEventDate(epochMs: number, now: number): string {
   return format(epochMs, isSameYear(epochMs, now) ? 'd MMM' : 'd MMM yyyy');
 }
 

@@ -176,6 +176,16 @@ describe('the care bar', () => {
     expect(screen.getByText(/^20 minutes of cooling are done/)).toBeOnTheScreen();
   });
 
+  test("leads to a timer's step from another step", async () => {
+    await renderApp({ url: BURN_STEP_URL });
+    await pressControl('Start timer: Cool the burn');
+    await pressControl('Next');
+
+    await pressControl(/^Cool the burn.*Open the guide$/);
+
+    expect(screen.getByText('Step 2 of 6')).toBeOnTheScreen();
+  });
+
   test('leads back to the guide from a sheet', async () => {
     const app = await renderApp({ url: CPR_URL });
     await pressControl('Start the compression beat');

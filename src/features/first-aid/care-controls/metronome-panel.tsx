@@ -1,4 +1,3 @@
-import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Metronome from 'lucide-react-native/icons/metronome';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
@@ -12,7 +11,7 @@ import { useMetronomeText } from '../../../common/care/use-metronome-text';
 import { useStores } from '../../../common/stores-context';
 import type { FirstAidGuide } from '../../../content/schemas';
 import type { MetronomeMode } from '../../../domain/care/metronome-timeline';
-import { IconButton } from '../../../ui/button';
+import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
@@ -75,12 +74,7 @@ function RunningMetronome({ session }: { session: MetronomeSession }): ReactElem
           </Text>
         </Column>
         <BreathPauseSwitch mode={session.mode} />
-        <IconButton
-          label="Stop the beat"
-          icon={CircleStop}
-          variant="signal"
-          onPress={metronome.stopBeat}
-        />
+        <Button label="Stop" accessibilityLabel="Stop the beat" variant="signal" isCompact style={styles.stopButton} onPress={metronome.stopBeat} />
       </Row>
     </Card>
   );
@@ -110,6 +104,7 @@ const styles = StyleSheet.create({
   panel: { paddingVertical: 6, paddingLeft: 8, paddingRight: 10, gap: 2 },
   labels: { flexGrow: 1, flexShrink: 1, flexBasis: '30%' },
   wideLabels: { flexGrow: 1, flexShrink: 1, flexBasis: '70%' },
+  stopButton: { paddingHorizontal: 10 },
   modeSwitch: {
     alignItems: 'center',
     justifyContent: 'center',
