@@ -45,7 +45,9 @@ interface RowActionProps {
 function RowAction({ label, text, color, onPress }: RowActionProps): ReactElement {
   return (
     <Touchable label={label} onPress={() => onPress()} style={styles.action}>
-      <Text color={color} isStrong maxFontSizeMultiplier={CARE_BAR_MAX_FONT_SCALE}>{text}</Text>
+      <Text color={color} isStrong maxFontSizeMultiplier={CARE_BAR_MAX_FONT_SCALE}>
+        {text}
+      </Text>
     </Touchable>
   );
 }
@@ -63,11 +65,7 @@ function MetronomeRow({ session }: { session: MetronomeSession }): ReactElement 
       label="Compression beat is running. Open the guide"
       leading={<BeatPulse size={38} />}
       action={
-        <RowAction
-          label="Stop the beat"
-          text="Stop" color="signal"
-          onPress={metronome.stopBeat}
-        />
+        <RowAction label="Stop the beat" text="Stop" color="signal" onPress={metronome.stopBeat} />
       }
       onPress={useOpenGuide(session.guideId, step?.order)}
     />

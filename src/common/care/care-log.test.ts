@@ -1,3 +1,4 @@
+import { listTimelinePage } from '../../database/timeline';
 import {
   advanceTime,
   getFirst,
@@ -80,6 +81,14 @@ describe('with an active trip', () => {
     await advanceTime();
     return care;
   }
+
+  test("lists the event in the trip's timeline", async () => {
+    const care = await startWithTrip();
+
+    const items = await care.database.read((sql) => listTimelinePage(sql, 'trip-1', null));
+
+    expect(items).toMatchObject([{ kind: 'care', occurredAt: START_TIME }]);
+  });
 
   test('keeps the event in the trip after the log is cleared', async () => {
     const care = await startWithTrip();

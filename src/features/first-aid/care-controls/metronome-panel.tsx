@@ -74,7 +74,14 @@ function RunningMetronome({ session }: { session: MetronomeSession }): ReactElem
           </Text>
         </Column>
         <BreathPauseSwitch mode={session.mode} />
-        <Button label="Stop" accessibilityLabel="Stop the beat" variant="signal" isCompact style={styles.stopButton} onPress={metronome.stopBeat} />
+        <Button
+          label="Stop"
+          accessibilityLabel="Stop the beat"
+          variant="signal"
+          isCompact
+          style={styles.stopButton}
+          onPress={metronome.stopBeat}
+        />
       </Row>
     </Card>
   );
