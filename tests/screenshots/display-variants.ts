@@ -24,18 +24,18 @@ function scaleText(fontScale: number) {
   const elements = [
     ...document.querySelectorAll<HTMLElement>('.app [dir=auto], .app [dir=auto] span'),
   ];
-  for (const { style } of elements) {
-    style.removeProperty('font-size');
-    style.removeProperty('line-height');
-  }
-  const sizes = elements.map((element) => {
+  // An element keeps its first measured size, so that a second call does not scale it again.
+  for (const element of elements) {
     const { fontSize, lineHeight } = getComputedStyle(element);
-    return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
-  });
-  for (const { element, fontSize, lineHeight } of sizes) {
+    element.dataset.fontSize ??= fontSize;
+    element.dataset.lineHeight ??= lineHeight;
+  }
+  for (const element of elements) {
     const scale = Math.min(fontScale, getMaxScale(element));
-    element.style.fontSize = `${fontSize * scale}px`;
-    if (lineHeight) element.style.lineHeight = `${lineHeight * scale}px`;
+    if (scale === 1) continue;
+    const { fontSize, lineHeight } = element.dataset;
+    element.style.fontSize = `calc(${fontSize} * ${scale})`;
+    if (lineHeight !== 'normal') element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
   }
 }
 
@@ -56,6 +56,8 @@ export async function applyDisplayVariant(page: Page, variant: DisplayVariant) {
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize({ width, height });
+  // Scaling before the re-render lets a growing field measure its enlarged text.
+  if (fontScale > 1) await page.evaluate(scaleText, fontScale);
   await page.evaluate((value) => {
     Object.assign(globalThis, { fontScale: value });
     visualViewport?.dispatchEvent(new Event('resize'));
