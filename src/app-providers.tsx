@@ -7,6 +7,7 @@ import { createRuntime } from './create-runtime';
 import { DatabaseProvider } from './database/database-provider';
 import type { Services } from './services/services';
 import { ServicesContext } from './services/services-context';
+import { SystemTheme } from './ui/theme-provider';
 
 interface AppProvidersProps {
   services: Services;
@@ -24,7 +25,9 @@ export function AppProviders(props: AppProvidersProps): ReactElement {
           <GestureHandlerRootView>
             <services.torch.TorchHost />
             {/* Preloading can flash the iOS keyboard over the first screen. */}
-            <KeyboardProvider preload={false}>{props.children}</KeyboardProvider>
+            <KeyboardProvider preload={false}>
+              <SystemTheme>{props.children}</SystemTheme>
+            </KeyboardProvider>
           </GestureHandlerRootView>
         </StoresContext>
       </DatabaseProvider>

@@ -8,7 +8,7 @@ export function DisclaimerBanner(): ReactElement {
     <Banner
       tone="green"
       icon={Info}
-      title="For education and reference only, not medical advice. Call emergency services first."
+      title="For education and reference, not medical advice. Call emergency services first."
     />
   );
 }

@@ -4,8 +4,11 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconComponent } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { RADIUS, TONE_COLORS, useColors, type Tone } from './theme';
+import { RADIUS, TONE_COLORS, useColors, useIsLargeText, type Tone } from './theme';
 import { useAnnouncement } from './use-announcement';
+
+/** A banner often sits in a footer, which must leave room for the body. */
+const MAX_FONT_SCALE = 1.5;
 
 interface BannerProps {
   tone: Tone;
@@ -21,6 +24,7 @@ interface BannerProps {
 export function Banner(props: BannerProps): ReactElement {
   const { title, message, isAlert, children } = props;
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = TONE_COLORS[props.tone];
   useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : null);
   return (
@@ -30,12 +34,21 @@ export function Banner(props: BannerProps): ReactElement {
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
       <Row gap={10} style={styles.content}>
-        <Icon icon={props.icon} color={foreground} size={19} />
+        {!isLargeText && <Icon icon={props.icon} color={foreground} size={19} />}
         <Column isFlexible gap={2}>
-          <Text variant="caption" color={foreground} isStrong>
+          <Text
+            variant="caption"
+            color={foreground}
+            isStrong
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {title}
           </Text>
-          {message ? <Text variant="caption">{message}</Text> : null}
+          {message ? (
+            <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {message}
+            </Text>
+          ) : null}
         </Column>
       </Row>
       {children ? <Row isWrapping>{children}</Row> : null}

@@ -19,6 +19,9 @@ const VARIANT_COLORS = {
   plain: { foreground: 'primary', background: null },
 } satisfies Record<string, { foreground: ColorName; background: ColorName | null }>;
 
+/** Buttons often sit in a footer, which must leave room for the body. */
+const LABEL_MAX_FONT_SCALE = 1.5;
+
 type ButtonVariant = keyof typeof VARIANT_COLORS;
 
 interface BaseButtonProps {
@@ -54,7 +57,13 @@ export function Button(props: ButtonProps): ReactElement {
       ]}
     >
       {icon && <Icon icon={icon} color={foreground} />}
-      <Text variant={isCompact ? 'body' : 'step'} color={foreground} isStrong isCentered>
+      <Text
+        variant={isCompact ? 'body' : 'step'}
+        color={foreground}
+        isStrong
+        isCentered
+        maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

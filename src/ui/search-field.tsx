@@ -7,11 +7,13 @@ import { IconButton } from './button';
 import { FieldError } from './field';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
-import { MAX_FONT_SCALES, TEXT_STYLES } from './text';
+import { TEXT_STYLES } from './text';
 import { RADIUS, TARGET_SIZE, useColors } from './theme';
 import { useCharacterLimit } from './use-character-limit';
 
 const MAX_QUERY_CHARACTERS = 200;
+/** The placeholder cannot wrap. */
+const MAX_FONT_SCALE = 1.3;
 
 interface SearchFieldProps {
   /** Also the placeholder. */
@@ -42,7 +44,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
           autoComplete="off"
           autoCorrect={false}
           enterKeyHint="search"
-          maxFontSizeMultiplier={MAX_FONT_SCALES.body}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[styles.input, { color: colors.text }]}
         />
         {value !== '' && (

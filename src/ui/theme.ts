@@ -1,4 +1,5 @@
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import palettes from './colors.json';
 
@@ -24,8 +25,10 @@ export const TONE_COLORS: Record<Tone, { foreground: ColorName; background: Colo
 
 const LARGE_TEXT_FONT_SCALE = 1.4;
 
+export const ColorsContext = createContext<Colors>(palettes.light);
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? palettes.dark : palettes.light;
+  return use(ColorsContext);
 }
 
 /** Whether the system font size is so large that rows must stack and drop their decoration. */

@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Dimensions } from 'react-native';
 
 import { advanceTime, pressControl, renderApp } from '../../../tests/support/render-app';
 
@@ -29,8 +28,6 @@ async function openHandover() {
   await advanceTime();
 }
 
-// The preset's font scale is 2, at which nothing is pinned in the footer.
-beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
 afterEach(() => jest.restoreAllMocks());
 
 describe('a guide', () => {

@@ -19,8 +19,11 @@ export function FirstAidListScreen(): ReactElement {
           <DisclaimerBanner />
         </View>
       )}
-      <GuideSearch corpus="firstaid" label="Search a symptom or injury">
-        {!isBannerFixed && <DisclaimerBanner />}
+      <GuideSearch
+        corpus="firstaid"
+        label="Search a symptom or injury"
+        header={!isBannerFixed && <DisclaimerBanner />}
+      >
         <TriageCard />
         <HandoverLink />
         <SeveritySections />
