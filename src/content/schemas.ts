@@ -87,7 +87,6 @@ export const firstAidGuideSchema = v.object({
 });
 
 export type Severity = (typeof SEVERITIES)[number];
-export type Source = v.InferOutput<typeof sourceSchema>;
 export type Step = v.InferOutput<typeof stepSchema>;
 export type StepTimer = v.InferOutput<typeof stepTimerSchema>;
 export type FirstAidStep = v.InferOutput<typeof firstAidStepSchema>;

@@ -7,7 +7,7 @@ export const DISPLAY_VARIANTS = [
   { name: 'large-text', colorScheme: 'dark', width: 320, height: 568, fontScale: 2 },
 ] as const;
 
-export type DisplayVariant = (typeof DISPLAY_VARIANTS)[number];
+type DisplayVariant = (typeof DISPLAY_VARIANTS)[number];
 
 /** Multiplies each text element's size as a phone does: up to its `maxFontSizeMultiplier`. */
 function scaleText(fontScale: number) {

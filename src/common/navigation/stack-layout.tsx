@@ -4,9 +4,7 @@ import { Platform } from 'react-native';
 
 import { RADIUS } from '../../ui/theme';
 import { renderInErrorBoundary } from '../screen/screen-error-boundary';
-
-/** The routes in this group are presented as sheets. */
-const SHEET_GROUP_PREFIX = '(sheets)/';
+import { SHEET_GROUP } from './sheet-group';
 
 // Android cannot prevent the swipe that dismisses a `formSheet`, which would discard typed text.
 const SHEET_OPTIONS: NativeStackNavigationOptions =
@@ -27,7 +25,7 @@ export function StackLayout(): ReactElement {
         headerShown: false,
         // From iOS 26, a swipe anywhere goes back by default, and competes with sliders.
         fullScreenGestureEnabled: false,
-        ...(route.name.startsWith(SHEET_GROUP_PREFIX) && SHEET_OPTIONS),
+        ...(route.name.startsWith(SHEET_GROUP) && SHEET_OPTIONS),
       })}
     />
   );
