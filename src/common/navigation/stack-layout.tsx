@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { RADIUS } from '../../ui/theme';
-import { renderInErrorBoundary } from '../screen/screen-error-boundary';
+import { renderInErrorBoundary } from '../screen/error-screen';
 import { SHEET_GROUP } from './sheet-group';
 
 // Android cannot prevent the swipe that dismisses a `formSheet`, which would discard typed text.

@@ -2,7 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
 import { InsideTabsContext } from '../screen/inside-tabs-context';
-import { renderInErrorBoundary } from '../screen/screen-error-boundary';
+import { renderInErrorBoundary } from '../screen/error-screen';
 import { TabBar, TABS } from './tab-bar';
 
 export function TabsLayout(): ReactElement {

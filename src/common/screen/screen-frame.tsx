@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN, useColors } from '../../ui/theme';
 import { CareBar } from '../care/care-bar';
 import { SignalBar } from '../signals/signal-bar';
+import { ErrorBoundary } from './error-boundary';
 import { useIsInsideTabs } from './inside-tabs-context';
 
 const FOOTER_PADDING = 12;
@@ -67,8 +68,13 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
         onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)}
         style={{ paddingBottom: bottomPadding, backgroundColor: colors.background }}
       >
-        <CareBar />
-        <SignalBar />
+        {/* Every screen has the bars, the error screen too, so their errors must not reach it. */}
+        <ErrorBoundary renderFallback={() => null}>
+          <CareBar />
+        </ErrorBoundary>
+        <ErrorBoundary renderFallback={() => null}>
+          <SignalBar />
+        </ErrorBoundary>
         {footer ? (
           <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>
         ) : null}

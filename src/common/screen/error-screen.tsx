@@ -1,12 +1,13 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Component, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { IconTile } from '../../ui/icon';
 import { EmergencyCallButton } from '../dialing/emergency-call-button';
 import { DetailScreen } from './detail-screen';
+import { ErrorBoundary } from './error-boundary';
 
 function ErrorScreen({ onRetry }: { onRetry: () => void }): ReactElement {
   return (
@@ -22,20 +23,11 @@ function ErrorScreen({ onRetry }: { onRetry: () => void }): ReactElement {
   );
 }
 
-class ScreenErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
-  override state = { hasError: false };
-
-  static getDerivedStateFromError(): { hasError: boolean } {
-    return { hasError: true };
-  }
-
-  override render(): ReactNode {
-    if (!this.state.hasError) return this.props.children;
-    return <ErrorScreen onRetry={() => this.setState({ hasError: false })} />;
-  }
-}
-
 /** A navigator's `screenLayout`: confines a render error to the screen that threw it. */
 export function renderInErrorBoundary({ children }: { children: ReactNode }): ReactElement {
-  return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
+  return (
+    <ErrorBoundary renderFallback={(retry) => <ErrorScreen onRetry={retry} />}>
+      {children}
+    </ErrorBoundary>
+  );
 }
