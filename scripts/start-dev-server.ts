@@ -1,5 +1,12 @@
 /** Starts Metro for the phone's development build and the browser preview. */
 import { spawn } from 'node:child_process';
+import { parseArgs } from 'node:util';
+
+const DEFAULT_PORT = '8081';
+
+const { values } = parseArgs({ options: { port: { type: 'string', short: 'p' } }, strict: false });
+const port = values.port ?? process.env.RCT_METRO_PORT ?? DEFAULT_PORT;
+console.log(`Browser preview: http://localhost:${port} (the first load builds the bundle)`);
 
 const expoArguments = ['start', '--dev-client', ...process.argv.slice(2)];
 
