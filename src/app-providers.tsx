@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { StoresContext } from './common/stores-context';
@@ -22,13 +21,11 @@ export function AppProviders(props: AppProvidersProps): ReactElement {
     <ServicesContext value={services}>
       <DatabaseProvider client={database}>
         <StoresContext value={stores}>
-          <GestureHandlerRootView>
-            <services.torch.TorchHost />
-            {/* Preloading can flash the iOS keyboard over the first screen. */}
-            <KeyboardProvider preload={false}>
-              <SystemTheme>{props.children}</SystemTheme>
-            </KeyboardProvider>
-          </GestureHandlerRootView>
+          <services.torch.TorchHost />
+          {/* Preloading can flash the iOS keyboard over the first screen. */}
+          <KeyboardProvider preload={false}>
+            <SystemTheme>{props.children}</SystemTheme>
+          </KeyboardProvider>
         </StoresContext>
       </DatabaseProvider>
     </ServicesContext>

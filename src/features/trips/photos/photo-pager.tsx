@@ -1,8 +1,9 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactElement, type Ref } from 'react';
-import { FlatList, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { PhotoItem } from '../../../domain/trips/timeline';
+import type { ViewSize } from '../../../domain/trips/zoom';
 import { Icon } from '../../../ui/icon';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
@@ -12,25 +13,23 @@ import { ZoomableView } from './zoomable-view';
 
 interface PhotoPageProps {
   photo: PhotoItem;
-  size: LayoutRectangle;
+  size: ViewSize;
   isZoomed: boolean;
   onZoomChange: (isZoomed: boolean) => void;
 }
 
-function PhotoPage({ photo, size: { width, height }, ...zoomProps }: PhotoPageProps): ReactElement {
+function PhotoPage({ photo, size, ...zoomProps }: PhotoPageProps): ReactElement {
   const isMissing = useIsFileMissing(photo.filePath);
   if (isMissing) {
     return (
-      <Column gap={12} style={[styles.missingPage, { width, height }]}>
-        <Icon icon={ImageOff} color="onInstrument" size={44} />
-        <Text variant="heading" color="onInstrument">
-          File missing
-        </Text>
+      <Column gap={12} style={[styles.missingPage, size]}>
+        <Icon icon={ImageOff} size={44} />
+        <Text variant="heading">File missing</Text>
       </Column>
     );
   }
   return (
-    <ZoomableView width={width} height={height} {...zoomProps}>
+    <ZoomableView size={size} {...zoomProps}>
       <PrivatePhoto filePath={photo.filePath} isFullSize />
     </ZoomableView>
   );
@@ -50,13 +49,18 @@ export function PhotoPager({
   onIndexChange,
   listRef,
 }: PhotoPagerProps): ReactElement {
-  const [size, setSize] = useState<LayoutRectangle | null>(null);
+  const [size, setSize] = useState<ViewSize | null>(null);
   const [zoomedPhotoId, setZoomedPhotoId] = useState<string | null>(null);
   // The viewer's buttons can leave or delete a zoomed photo.
   if (zoomedPhotoId !== null && zoomedPhotoId !== photos[index]?.id) setZoomedPhotoId(null);
 
   return (
-    <View style={styles.fill} onLayout={(event) => setSize(event.nativeEvent.layout)}>
+    <View
+      style={styles.fill}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setSize({ width: layout.width, height: layout.height })
+      }
+    >
       {size && size.width > 0 && (
         <FlatList
           // A new width invalidates the scroll offset; remounting restores it from `index`.

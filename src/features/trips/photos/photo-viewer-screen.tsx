@@ -20,42 +20,21 @@ import { toCalendarDate } from '../../../domain/trips/calendar-date';
 import type { PhotoItem } from '../../../domain/trips/timeline';
 import { formatDayHeading } from '../../../domain/trips/trip-text';
 import { useServices } from '../../../services/services-context';
-import { Icon, type IconComponent } from '../../../ui/icon';
+import { IconButton } from '../../../ui/button';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { DARK_COLORS, RADIUS, SCREEN_MARGIN } from '../../../ui/theme';
-import { Touchable } from '../../../ui/touchable';
+import { DARK_COLORS, SCREEN_MARGIN } from '../../../ui/theme';
+import { DarkTheme } from '../../../ui/theme-provider';
 import { useDeleteEntry } from '../use-delete-entry';
 import { useToday } from '../use-today';
 import { useWriteAction } from '../use-write-action';
 import { PhotoPager } from './photo-pager';
 
-interface ViewerButtonProps {
-  label: string;
-  icon: IconComponent;
-  isDisabled?: boolean;
-  onPress: () => void;
-}
-
-function ViewerButton({ icon, ...touchableProps }: ViewerButtonProps): ReactElement {
-  return (
-    <Touchable {...touchableProps} style={styles.button}>
-      <Icon icon={icon} color="onInstrument" size={22} />
-    </Touchable>
-  );
-}
-
 function PhotoTime({ photo }: { photo: PhotoItem }): ReactElement {
   const { locale } = useServices();
   const day = formatDayHeading(toCalendarDate(photo.occurredAt), useToday());
   return (
-    <Text
-      role="heading"
-      color="onInstrument"
-      isStrong
-      isCentered
-      maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-    >
+    <Text role="heading" isStrong isCentered maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
       {day}, {formatClockTime(photo.occurredAt, locale.uses24HourClock())}
     </Text>
   );
@@ -87,44 +66,49 @@ function PhotoViewer({ photos, entryId }: { photos: PhotoItem[]; entryId: string
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <StatusBar style="light" />
-      <Row style={styles.bar}>
-        <ViewerButton label="Close" icon={X} onPress={goBack} />
-        <PhotoTime photo={photo} />
-        <ViewerButton
-          label="Delete photo"
-          icon={Trash}
-          onPress={() => deleteShownPhoto(photo.id)}
+      <DarkTheme>
+        <StatusBar style="light" />
+        <Row style={styles.bar}>
+          <IconButton variant="secondary" label="Close" icon={X} onPress={goBack} />
+          <PhotoTime photo={photo} />
+          <IconButton
+            variant="secondary"
+            label="Delete photo"
+            icon={Trash}
+            onPress={() => deleteShownPhoto(photo.id)}
+          />
+        </Row>
+        {failure && (
+          <View style={styles.failure}>
+            <SaveErrorBanner {...failure} />
+          </View>
+        )}
+        <PhotoPager
+          photos={photos}
+          index={index}
+          onIndexChange={setScrolledIndex}
+          listRef={listRef}
         />
-      </Row>
-      {failure && (
-        <View style={styles.failure}>
-          <SaveErrorBanner {...failure} />
-        </View>
-      )}
-      <PhotoPager
-        photos={photos}
-        index={index}
-        onIndexChange={setScrolledIndex}
-        listRef={listRef}
-      />
-      <Row style={styles.bar}>
-        <ViewerButton
-          label="Previous photo"
-          icon={ChevronLeft}
-          isDisabled={index === 0}
-          onPress={() => showPhoto(index - 1)}
-        />
-        <Text color="onInstrument" isTabular aria-live="polite">
-          {index + 1} of {photos.length}
-        </Text>
-        <ViewerButton
-          label="Next photo"
-          icon={ChevronRight}
-          isDisabled={index === photos.length - 1}
-          onPress={() => showPhoto(index + 1)}
-        />
-      </Row>
+        <Row style={styles.bar}>
+          <IconButton
+            variant="secondary"
+            label="Previous photo"
+            icon={ChevronLeft}
+            isDisabled={index === 0}
+            onPress={() => showPhoto(index - 1)}
+          />
+          <Text isTabular aria-live="polite">
+            {index + 1} of {photos.length}
+          </Text>
+          <IconButton
+            variant="secondary"
+            label="Next photo"
+            icon={ChevronRight}
+            isDisabled={index === photos.length - 1}
+            onPress={() => showPhoto(index + 1)}
+          />
+        </Row>
+      </DarkTheme>
     </View>
   );
 }
@@ -144,10 +128,4 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: DARK_COLORS.background },
   bar: { justifyContent: 'space-between', paddingHorizontal: SCREEN_MARGIN, paddingVertical: 10 },
   failure: { paddingHorizontal: SCREEN_MARGIN },
-  button: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    backgroundColor: DARK_COLORS.surfaceMuted,
-  },
 });

@@ -1,84 +1,115 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
-const MAX_SCALE = 5;
-const DOUBLE_TAP_SCALE = 2.5;
+import {
+  applyDoubleTap,
+  applyTouchMove,
+  NO_ZOOM,
+  type Point,
+  type ViewSize,
+} from '../../../domain/trips/zoom';
+
+const DOUBLE_TAP_INTERVAL_MS = 300;
+const MAX_TAP_DISTANCE = 12;
 
 interface ZoomableViewProps {
-  width: number;
-  height: number;
+  size: ViewSize;
   /** A change to `false` resets the zoom. */
   isZoomed: boolean;
+  /** Reports `true` from the start of a pinch, so that a parent can stop scrolling in time. */
   onZoomChange: (isZoomed: boolean) => void;
   children: ReactNode;
 }
 
-/** Limits `offset` so that content scaled by `scale` still covers `length`. */
-function clampOffset(offset: number, length: number, scale: number): number {
-  'worklet';
-  const maxOffset = (length * (scale - 1)) / 2;
-  return Math.min(maxOffset, Math.max(-maxOffset, offset));
-}
-
 /** Pinch or double-tap to zoom. Dragging pans only while zoomed, so that a pager can swipe. */
 export function ZoomableView(props: ZoomableViewProps): ReactElement {
-  const { width, height, isZoomed, onZoomChange } = props;
-  const scale = useSharedValue(1);
-  const offsetX = useSharedValue(0);
-  const offsetY = useSharedValue(0);
+  const { size, isZoomed, onZoomChange } = props;
+  // A read of `displayedZoom` can lag behind its latest write, so gestures continue from this ref.
+  const zoom = useRef(NO_ZOOM);
+  const displayedZoom = useSharedValue(NO_ZOOM);
+  const viewCenterOnPage = useRef<Point>({ x: 0, y: 0 });
+  const previousTouches = useRef<Point[]>([]);
+  /** `null` once the gesture is a drag or a pinch. */
+  const tapPoint = useRef<Point | null>(null);
+  const previousTapAt = useRef(0);
 
   useEffect(() => {
-    if (!isZoomed) scale.set(withTiming(1));
-  }, [isZoomed, scale]);
+    if (isZoomed) return;
+    zoom.current = NO_ZOOM;
+    displayedZoom.set(withTiming(NO_ZOOM));
+  }, [isZoomed, displayedZoom]);
 
-  const pinch = Gesture.Pinch()
-    .onChange((event) => {
-      scale.set(Math.min(MAX_SCALE, Math.max(1, scale.get() * event.scaleChange)));
-    })
-    .onEnd(() => {
-      scheduleOnRN(onZoomChange, scale.get() > 1);
-    });
+  function listTouches({ nativeEvent }: GestureResponderEvent): Point[] {
+    const { x, y } = viewCenterOnPage.current;
+    return nativeEvent.touches.map(({ pageX, pageY }) => ({ x: pageX - x, y: pageY - y }));
+  }
 
-  const pan = Gesture.Pan()
-    .enabled(isZoomed)
-    .onChange((event) => {
-      offsetX.set(clampOffset(offsetX.get() + event.changeX, width, scale.get()));
-      offsetY.set(clampOffset(offsetY.get() + event.changeY, height, scale.get()));
-    });
+  function startGesture(event: GestureResponderEvent): void {
+    const { pageX, pageY, locationX, locationY } = event.nativeEvent;
+    const point = { x: locationX - size.width / 2, y: locationY - size.height / 2 };
+    viewCenterOnPage.current = { x: pageX - point.x, y: pageY - point.y };
+    tapPoint.current = point;
+  }
 
-  const doubleTap = Gesture.Tap()
-    .numberOfTaps(2)
-    .onEnd((event) => {
-      const targetScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE;
-      // These offsets keep the tapped point under the finger.
-      offsetX.set(withTiming((width / 2 - event.x) * (targetScale - 1)));
-      offsetY.set(withTiming((height / 2 - event.y) * (targetScale - 1)));
-      scale.set(withTiming(targetScale));
-      scheduleOnRN(onZoomChange, targetScale > 1);
-    });
+  function addTouch(event: GestureResponderEvent): void {
+    previousTouches.current = listTouches(event);
+    if (previousTouches.current.length < 2) return;
+    tapPoint.current = null;
+    onZoomChange(true);
+  }
 
-  const animatedStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: clampOffset(offsetX.get(), width, scale.get()) },
-      { translateY: clampOffset(offsetY.get(), height, scale.get()) },
-      { scale: scale.get() },
-    ],
-  }));
+  function moveTouches(event: GestureResponderEvent): void {
+    const touches = listTouches(event);
+    const [touch] = touches;
+    const tap = tapPoint.current;
+    if (touch && tap && Math.hypot(touch.x - tap.x, touch.y - tap.y) > MAX_TAP_DISTANCE) {
+      tapPoint.current = null;
+    }
+    zoom.current = applyTouchMove(zoom.current, previousTouches.current, touches, size);
+    previousTouches.current = touches;
+    displayedZoom.set(zoom.current);
+  }
+
+  function endGesture(): void {
+    const tap = tapPoint.current;
+    const isDoubleTap = tap !== null && Date.now() - previousTapAt.current < DOUBLE_TAP_INTERVAL_MS;
+    previousTapAt.current = tap && !isDoubleTap ? Date.now() : 0;
+    if (isDoubleTap) {
+      zoom.current = applyDoubleTap(zoom.current, tap, size);
+      displayedZoom.set(withTiming(zoom.current));
+    }
+    onZoomChange(zoom.current.scale > 1);
+  }
+
+  function cancelGesture(): void {
+    tapPoint.current = null;
+    endGesture();
+  }
+
+  const animatedStyle = useAnimatedStyle(() => {
+    const { offsetX, offsetY, scale } = displayedZoom.get();
+    return { transform: [{ translateX: offsetX }, { translateY: offsetY }, { scale }] };
+  });
 
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
-      <View collapsable={false} style={[styles.frame, { width, height }]}>
-        <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
-          {props.children}
-        </Animated.View>
-      </View>
-    </GestureDetector>
+    <View
+      style={[styles.frame, size]}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={startGesture}
+      onResponderStart={addTouch}
+      onResponderMove={moveTouches}
+      onResponderRelease={endGesture}
+      onResponderTerminate={cancelGesture}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
+        {props.children}
+      </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
+  // As the touch target, the frame is the origin of `locationX`, not the transformed content.
+  frame: { overflow: 'hidden', pointerEvents: 'box-only' },
 });
