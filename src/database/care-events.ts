@@ -51,7 +51,7 @@ export interface StoredIncident extends Incident {
   closedAt: number | null;
 }
 
-/** Makes the stored incidents equal to `incidents`. Incidents that are not listed are unchanged. */
+/** Makes each of `incidents` equal its stored copy, and deletes any incident without events. */
 export async function saveIncidents(
   sql: SqlExecutor,
   incidents: readonly StoredIncident[],
@@ -75,5 +75,8 @@ export async function saveIncidents(
   await sql.execute(
     `DELETE FROM care_events WHERE trip_id IS NULL
      AND incident_id IN (SELECT id FROM care_incidents WHERE closed_at IS NOT NULL)`,
+  );
+  await sql.execute(
+    'DELETE FROM care_incidents WHERE id NOT IN (SELECT incident_id FROM care_events)',
   );
 }

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { listOpenIncidents, saveIncidents, type StoredIncident } from '../../database/care-events';
 import type { DatabaseClient } from '../../database/database-client';
+import { logStorageFailure } from '../../database/log-storage-failure';
 import type { CareEventKind } from '../../domain/care-event';
 import {
   addEvents,
@@ -46,16 +47,15 @@ export function createCareLog(services: Services, database: DatabaseClient): Car
   const state = createStore<CareLogState>(() => ({ currentIncident: null, earlierIncidents: [] }));
   const unsavedClosedIncidents: StoredIncident[] = [];
   const sync = createStorageSync({
-    name: 'Synchronizing the care log',
     load: loadLog,
     save: saveLog,
+    onFailure: logUnexpectedFailure,
     onRetry: reopenFailedDatabase,
   });
   let gapTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function loadLog(): Promise<void> {
-    const storedIncidents = await database.read(listOpenIncidents);
-    const incidents = storedIncidents.filter((incident) => incident.events.length > 0);
+    const incidents = await database.read(listOpenIncidents);
     const { currentIncident, earlierIncidents } = state.getState();
     // Events that were recorded before the load stay separate from the stored ones.
     const isMemoryEmpty = !currentIncident && earlierIncidents.length === 0;
@@ -75,6 +75,12 @@ export function createCareLog(services: Services, database: DatabaseClient): Car
     }));
     await database.write((sql) => saveIncidents(sql, [...openIncidents, ...closedIncidents]));
     unsavedClosedIncidents.splice(0, closedIncidents.length);
+  }
+
+  /** A database that failed to open rejects every task, and reports that through its own state. */
+  function logUnexpectedFailure(error: unknown): void {
+    if (database.state.getState().status !== 'ready') return;
+    logStorageFailure('Synchronizing the care log', error);
   }
 
   function reopenFailedDatabase(): void {

@@ -1,3 +1,4 @@
+import { createFakePhone } from '../../../tests/support/fake-phone';
 import {
   advanceTime,
   getFirst,
@@ -6,6 +7,7 @@ import {
   MINUTE_MS,
   START_TIME,
   startCare,
+  startCareOnPhone,
 } from './test-support/start-care';
 
 installFakeClock();
@@ -122,6 +124,30 @@ describe('the adrenaline timer', () => {
     expect((await care.restart()).listTimers()).toEqual([]);
   });
 
+  test('does not alert after a stop when the log loads before the timer file', async () => {
+    const care = await giveTwoDoses();
+    care.timers.stopTimer(getFirst(care.listTimers()));
+    await advanceTime(10 * MINUTE_MS);
+    const phone = await createFakePhone({}, care.disk);
+    jest.spyOn(phone.services.files, 'readText').mockReturnValue(new Promise(() => undefined));
+
+    const restarted = await startCareOnPhone(phone);
+
+    expect(restarted.listSoundTimes('timer-alert')).toEqual([]);
+  });
+
+  test('alerts through a player that was created after a call', async () => {
+    const care = await startCare();
+    care.log.recordEvent('adrenalineGiven', 'fa-anaphylaxis');
+    await care.services.dialer.openDialer('120');
+    care.device.closeSystemScreen();
+    const createSoundPlayer = jest.spyOn(care.services.audio, 'createSoundPlayer');
+
+    await advanceTime(5 * MINUTE_MS);
+
+    expect(createSoundPlayer).toHaveBeenCalledWith('timer-alert');
+  });
+
   test('ends when its dose is undone', async () => {
     const care = await startCare();
     care.log.recordEvent('adrenalineGiven', 'fa-anaphylaxis');
@@ -153,6 +179,25 @@ describe('the tourniquet timer', () => {
 
     care.log.recordEvent('tourniquetApplied', 'fa-amputation');
 
+    expect(care.listTimers()).toMatchObject([{ startedAt: START_TIME }]);
+  });
+
+  test('keeps the screen awake', async () => {
+    const care = await applyTourniquet();
+
+    await advanceTime(2 * HOUR_MS - 1);
+
+    expect(care.device.getState().keepAwakeCount).toBe(1);
+  });
+
+  test('lets the screen sleep after 2 hours, and keeps counting', async () => {
+    const care = await applyTourniquet();
+    await advanceTime(HOUR_MS);
+    care.log.recordEvent('conditionChecked', 'fa-bleeding');
+
+    await advanceTime(HOUR_MS);
+
+    expect(care.device.getState().keepAwakeCount).toBe(0);
     expect(care.listTimers()).toMatchObject([{ startedAt: START_TIME }]);
   });
 

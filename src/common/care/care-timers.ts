@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { logStorageFailure } from '../../database/log-storage-failure';
 import type { Services } from '../../services/services';
 import type { CareLog } from './care-log';
 import {
-  getExpiryTime,
   listRunningTimers,
   timerRecordsSchema,
   type RunningTimer,
@@ -36,9 +36,9 @@ export function createCareTimers(services: Services, log: CareLog): CareTimers {
   const state = createStore<CareTimersState>(() => ({ records: EMPTY_RECORDS, runningTimers: [] }));
   const alarm = createTimerAlarm(services);
   const sync = createStorageSync({
-    name: 'Synchronizing the care timers',
     load: loadRecords,
     save: () => services.files.writeText(RECORDS_PATH, JSON.stringify(state.getState().records)),
+    onFailure: (error) => logStorageFailure('Synchronizing the care timers', error),
   });
   let refreshTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -56,16 +56,16 @@ export function createCareTimers(services: Services, log: CareLog): CareTimers {
     const now = Date.now();
     const runningTimers = listRunningTimers(log.state.getState(), records, now);
     state.setState({ records, runningTimers });
-    alarm.updateTimers(runningTimers);
+    // Until the timer file is read, a stopped timer cannot be distinguished from an overdue one.
+    const { isLoaded, hasFailed } = sync.state.getState();
+    if (isLoaded || hasFailed) alarm.updateTimers(runningTimers, now);
 
-    const nextChangeAt = Math.min(
-      ...runningTimers.map((timer) =>
-        timer.dueAt === null || timer.isDue ? getExpiryTime(timer) : timer.dueAt,
-      ),
-    );
     clearTimeout(refreshTimer);
-    if (nextChangeAt < Infinity)
-      refreshTimer = setTimeout(() => refreshTimers(), nextChangeAt - now);
+    const changeTimes = runningTimers
+      .flatMap(({ dueAt, expiresAt }) => (dueAt === null ? [expiresAt] : [dueAt, expiresAt]))
+      .filter((time) => time > now);
+    if (changeTimes.length === 0) return;
+    refreshTimer = setTimeout(() => refreshTimers(), Math.min(...changeTimes) - now);
   }
 
   function commitChange(change: Partial<TimerRecords>): void {
@@ -94,6 +94,7 @@ export function createCareTimers(services: Services, log: CareLog): CareTimers {
     start() {
       const stopFunctions = [
         sync.start(),
+        sync.state.subscribe(() => refreshTimers()),
         log.state.subscribe(() => refreshTimers()),
         services.appState.subscribe(() => refreshTimers()),
         () => clearTimeout(refreshTimer),

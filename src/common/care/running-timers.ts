@@ -27,6 +27,8 @@ export interface RunningTimer {
   startedAt: number;
   dueAt: number | null;
   isDue: boolean;
+  /** From this time, a timer with an alert is removed, and any timer lets the screen sleep. */
+  expiresAt: number;
   /** The timer belongs to an incident that the user has neither merged nor closed. */
   isFromEarlierIncident: boolean;
 }
@@ -78,11 +80,6 @@ function listManualStarts({ manualStarts }: TimerRecords): TimerStart[] {
   });
 }
 
-/** An alert that is hours late is wrong advice, so a timer with an alert expires. */
-export function getExpiryTime({ definition, startedAt }: TimerStart): number {
-  return definition.alert ? startedAt + INCIDENT_GAP_MS : Infinity;
-}
-
 function toRunningTimer(start: TimerStart, now: number, isEarlier: boolean): RunningTimer {
   const { id, alert } = start.definition;
   const dueAt = alert && start.startedAt + alert.afterMinutes * 60_000;
@@ -91,6 +88,7 @@ function toRunningTimer(start: TimerStart, now: number, isEarlier: boolean): Run
     key: `${id}:${start.startedAt}`,
     dueAt,
     isDue: dueAt !== null && dueAt <= now,
+    expiresAt: start.startedAt + INCIDENT_GAP_MS,
     isFromEarlierIncident: isEarlier,
   };
 }
@@ -102,8 +100,9 @@ export function listRunningTimers(
 ): RunningTimer[] {
   const currentTimers = [...listEventStarts(log.currentIncident), ...listManualStarts(records)]
     .filter((start) => start.eventId === null || !(start.eventId in records.stopTimes))
-    .filter((start) => now < getExpiryTime(start))
-    .map((start) => toRunningTimer(start, now, false));
+    .map((start) => toRunningTimer(start, now, false))
+    // An alert that is hours late is wrong advice. A timer without an alert never stops counting.
+    .filter((timer) => timer.dueAt === null || now < timer.expiresAt);
   const earlierTimers = log.earlierIncidents
     .flatMap(listEventStarts)
     .filter((start) => start.definition.alert === null)

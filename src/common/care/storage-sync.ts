@@ -1,7 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { logStorageFailure } from '../../database/log-storage-failure';
-
 const RETRY_INTERVAL_MS = 30_000;
 
 interface StorageSyncState {
@@ -11,12 +9,12 @@ interface StorageSyncState {
 }
 
 interface StorageSyncOptions {
-  /** The subject of logged failures. */
-  name: string;
   /** Merges the stored data into memory. It succeeds once, before the first `save`. */
   load(): Promise<void>;
   /** Writes all of the data in memory. */
   save(): Promise<void>;
+  /** Runs for the first of consecutive failures. */
+  onFailure(error: unknown): void;
   /** Runs before each periodic retry. */
   onRetry?(): void;
 }
@@ -56,7 +54,7 @@ export function createStorageSync(options: StorageSyncOptions): StorageSync {
     } catch (error) {
       // Stopping the app closes the database under an attempt that is in progress.
       if (!isStarted) return;
-      if (!state.getState().hasFailed) logStorageFailure(options.name, error);
+      if (!state.getState().hasFailed) options.onFailure(error);
       state.setState({ hasFailed: true });
       if (changeCount !== savedChangeCount) {
         retryTimer = setTimeout(retryAttempt, RETRY_INTERVAL_MS);

@@ -4,8 +4,8 @@ import type { Services } from '../../services/services';
 import type { RunningTimer } from './running-timers';
 
 interface TimerAlarm {
-  /** Alerts once for each due timer, and keeps the screen awake until it is dismissed. */
-  updateTimers(timers: readonly RunningTimer[]): void;
+  /** Alerts once for each due timer, and keeps the screen awake until every timer has expired. */
+  updateTimers(timers: readonly RunningTimer[], now: number): void;
   release(): void;
 }
 
@@ -14,35 +14,31 @@ export function createTimerAlarm(services: Services): TimerAlarm {
   let player: SoundPlayer | null = null;
   let releaseKeepAwake: ReleaseRequest | null = null;
 
-  function setKeepAwake(isRequired: boolean): void {
-    if (isRequired) {
-      releaseKeepAwake ??= services.display.requestKeepAwake();
-      return;
-    }
-    releaseKeepAwake?.();
-    releaseKeepAwake = null;
+  /** Each alert has a new player, because a call can leave an earlier one unusable. */
+  function playAlert(): void {
+    services.haptics.playEffect('alert');
+    player?.release();
+    player = services.audio.createSoundPlayer('timer-alert');
+    void player.play();
   }
 
   function release(): void {
-    setKeepAwake(false);
+    releaseKeepAwake?.();
+    releaseKeepAwake = null;
     player?.release();
     player = null;
   }
 
   return {
     release,
-    updateTimers(timers) {
-      // A tourniquet's timer runs for hours and never alerts, so it lets the screen sleep.
-      const alertingTimers = timers.filter((timer) => timer.dueAt !== null);
-      if (alertingTimers.length === 0) return release();
-      setKeepAwake(true);
-      player ??= services.audio.createSoundPlayer('timer-alert');
+    updateTimers(timers, now) {
+      if (timers.every((timer) => timer.expiresAt <= now)) return release();
+      releaseKeepAwake ??= services.display.requestKeepAwake();
 
-      const dueTimers = alertingTimers.filter(({ isDue, key }) => isDue && !alertedKeys.has(key));
+      const dueTimers = timers.filter(({ isDue, key }) => isDue && !alertedKeys.has(key));
       if (dueTimers.length === 0 || services.appState.getVisibility() === 'background') return;
       dueTimers.forEach(({ key }) => alertedKeys.add(key));
-      services.haptics.playEffect('alert');
-      void player.play();
+      playAlert();
     },
   };
 }

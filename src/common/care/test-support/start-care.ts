@@ -1,6 +1,6 @@
 import type { DeviceSettings } from '../../../../dev/fakes/device-settings';
 import type { FakeDisk } from '../../../../dev/fakes/fake-disk';
-import { createFakePhone } from '../../../../tests/support/fake-phone';
+import { createFakePhone, type FakePhone } from '../../../../tests/support/fake-phone';
 import { createDatabaseClient } from '../../../database/database-client';
 import { createCareStore } from '../care-store';
 
@@ -23,9 +23,12 @@ export function installFakeClock() {
   });
 }
 
-/** Starts a care store over the fakes and real SQL. Requires `installFakeClock`. */
 export async function startCare(settings: Partial<DeviceSettings> = {}, disk?: FakeDisk) {
-  const phone = await createFakePhone(settings, disk);
+  return startCareOnPhone(await createFakePhone(settings, disk));
+}
+
+/** Starts a care store over the fakes and real SQL. Requires `installFakeClock`. */
+export async function startCareOnPhone(phone: FakePhone) {
   const database = createDatabaseClient(phone.services);
   const care = createCareStore(phone.services, database);
   const stopFunctions = [database.start(), care.start()];
@@ -54,6 +57,13 @@ export async function startCare(settings: Partial<DeviceSettings> = {}, disk?: F
       return startCare({}, phone.disk);
     },
   };
+}
+
+export async function startWithTourniquet(...parameters: Parameters<typeof startCare>) {
+  const care = await startCare(...parameters);
+  care.log.recordEvent('tourniquetApplied', 'fa-bleeding');
+  await advanceTime();
+  return care;
 }
 
 export function getFirst<Item>(items: readonly Item[]): Item {
