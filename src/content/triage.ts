@@ -5,6 +5,7 @@ import { parseEntries } from './parse-entries';
 import triageFile from './triage-tree.json';
 
 export const TRIAGE_ROOT_ID = 'scene';
+export const TRIAGE_CPR_AGE_ID = 'cpr-age';
 
 const targetSchema = v.union([
   v.strictObject({ nodeId: v.string() }),
@@ -46,8 +47,8 @@ const nodeSchema = v.variant('type', [
     ...nodeEntries,
     type: v.literal('action'),
     next: targetSchema,
-    /** A guide with more detail. Opening it does not end the survey. */
-    guideId: v.optional(v.string()),
+    /** Guides with more detail. Opening one does not end the survey. */
+    guideIds: v.array(v.string()),
   }),
 ]);
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { openStepMode } from '../../../common/care/open-step-mode';
@@ -18,14 +18,18 @@ import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useIsLargeText } from '../../../ui/theme';
 
+/** A tap within this interval of a new question is the second half of a double tap. */
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
 /** Each node is its own screen, so that the system's back gesture returns one question. */
 function openTarget(target: TriageTarget): void {
-  if ('nodeId' in target) router.navigate(`/triage/${target.nodeId}`);
-  else if (target.stepOrder) openStepMode(target.guideId, target.stepOrder);
-  else router.navigate(`/first-aid/${target.guideId}`);
+  if ('nodeId' in target) return router.navigate(`/triage/${target.nodeId}`);
+  // The guide stays below step mode, so that closing step mode shows the earlier steps too.
+  router.navigate(`/first-aid/${target.guideId}`);
+  if (target.stepOrder) openStepMode(target.guideId, target.stepOrder);
 }
 
-export function TriageAnswers({ node }: { node: TriageNode }): ReactElement {
+function AnswerButtons({ node }: { node: TriageNode }): ReactElement {
   const { haptics } = useServices();
   const isLargeText = useIsLargeText();
   const answers = listAnswers(node);
@@ -84,7 +88,21 @@ export function TriageAnswers({ node }: { node: TriageNode }): ReactElement {
   );
 }
 
+export function TriageAnswers({ node }: { node: TriageNode }): ReactElement {
+  const [isAcceptingTaps, setIsAcceptingTaps] = useState(false);
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsAcceptingTaps(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+  return (
+    <Column style={!isAcceptingTaps && styles.ignoringTaps}>
+      <AnswerButtons node={node} />
+    </Column>
+  );
+}
+
 const styles = StyleSheet.create({
+  ignoringTaps: { pointerEvents: 'none' },
   option: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 66, padding: 11 },
   mainAnswer: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: 72 },
 });

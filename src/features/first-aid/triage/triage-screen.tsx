@@ -22,11 +22,10 @@ import { TriageAnswers } from './triage-answers';
 function TriagePrompt({ node }: { node: TriageNode }): ReactElement {
   const isLargeText = useIsLargeText();
   // A prompt that has the screen to itself is centered below its icon.
-  const isCentered = node.type !== 'choice' && !node.imageAsset && !isLargeText;
-  const tone = node.type === 'action' ? 'red' : 'amber';
+  const isCentered = node.type === 'question' && !node.imageAsset && !isLargeText;
   return (
     <Column gap={8} style={isCentered && styles.centeredPrompt}>
-      {isCentered && <IconTile icon={GUIDE_ICONS[node.icon]} tone={tone} size={112} isRound />}
+      {isCentered && <IconTile icon={GUIDE_ICONS[node.icon]} tone="amber" size={112} isRound />}
       <Text
         variant="largeTitle"
         role="heading"
@@ -45,7 +44,8 @@ function TriagePrompt({ node }: { node: TriageNode }): ReactElement {
 function TriageStep({ node }: { node: TriageNode }): ReactElement {
   const isFooterUsed = !useIsLargeText() && node.type !== 'choice';
   const answers = <TriageAnswers node={node} />;
-  const guide = node.type === 'action' && node.guideId && findFirstAidGuide(node.guideId);
+  const guideIds = node.type === 'action' ? node.guideIds : [];
+  const guides = guideIds.flatMap((guideId) => findFirstAidGuide(guideId) ?? []);
   const closeButton = (
     <IconButton
       label="Close the questions"
@@ -59,11 +59,13 @@ function TriageStep({ node }: { node: TriageNode }): ReactElement {
       {node.callsEmergency && <SpeakerCallButton />}
       {!isFooterUsed && answers}
       {node.imageAsset ? <Illustration name={node.imageAsset} style={styles.image} /> : null}
-      {guide ? (
+      {guides.length > 0 && (
         <ListGroup>
-          <GuideRow guide={guide} />
+          {guides.map((guide) => (
+            <GuideRow key={guide.id} guide={guide} />
+          ))}
         </ListGroup>
-      ) : null}
+      )}
     </DetailScreen>
   );
 }
