@@ -79,7 +79,7 @@ export const firstAidGuideSchema = v.object({
   avoid: textListSchema,
   getHelpIf: textListSchema,
   farFromHelp: v.object({
-    decision: v.picklist(['stay', 'walkOut', 'sendForHelp']),
+    decision: v.picklist(['stay', 'walkOut', 'descend', 'sendForHelp']),
     advice: v.string(),
     monitor: textListSchema,
   }),

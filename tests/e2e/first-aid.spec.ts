@@ -14,6 +14,25 @@ test('starts the CPR metronome in 3 taps without scrolling', async ({ preview })
   await expect(preview.getText('0:02 of CPR')).toBeVisible();
 });
 
+test('shows the adult compression step in 2 taps without scrolling', async ({ preview }) => {
+  await preview.open();
+
+  await preview.pressTab('First Aid');
+  await preview.pressControl(/^CPR for an adult/);
+
+  const action = preview.getText('Push hard and fast on the centre of the chest.').last();
+  await expect(action).toBeInViewport({ ratio: 1 });
+});
+
+test('leads from a step of another guide to the compressions', async ({ preview }) => {
+  await preview.open({ url: '/first-aid/fa-choking/steps?step=6' });
+
+  await preview.pressControl('How to do CPR');
+  await preview.pressControl('Adult or teenager');
+
+  await expect(preview.getControl(/^Push hard and fast/, 'heading')).toBeVisible();
+});
+
 test('leads from the questions to CPR for a child', async ({ preview }) => {
   await preview.open({ url: '/first-aid' });
   await preview.pressControl('Not sure what is wrong?');
@@ -22,12 +41,13 @@ test('leads from the questions to CPR for a child', async ({ preview }) => {
     await preview.pressControl(answer);
   }
 
-  await expect(preview.getControl('CPR for a child', 'heading')).toBeVisible();
+  await expect(preview.getControl('Give 5 rescue breaths.', 'heading')).toBeVisible();
 });
 
-test('returns from Contacts to the same scroll position', async ({ preview }) => {
+test('returns from "Call emergency" to the same guide and scroll position', async ({ preview }) => {
   await preview.open({ url: '/first-aid/fa-burns' });
   const heading = preview.getControl('If help is far away', 'heading');
+  await expect(heading).not.toBeInViewport();
   await heading.scrollIntoViewIfNeeded();
   const expectedBox = await heading.boundingBox();
 
@@ -35,6 +55,7 @@ test('returns from Contacts to the same scroll position', async ({ preview }) =>
   await expect(preview.getControl('Contacts', 'heading')).toBeVisible();
   await preview.pressControl('Back');
 
+  await expect(heading).toBeInViewport();
   await expect.poll(() => heading.boundingBox()).toEqual(expectedBox);
 });
 

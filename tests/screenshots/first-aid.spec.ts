@@ -50,6 +50,11 @@ captureState('first-aid-guide-cpr-swap', {
     await skipMinutes(preview, 2);
   },
 });
+captureState('first-aid-guide-inline-metronome', {
+  url: '/first-aid/fa-lightning',
+  arrange: startBeat,
+  scrollTo: /of CPR$/,
+});
 captureState('first-aid-guide-advice', { url: '/first-aid/fa-burns', scrollTo: 'Get help now if' });
 captureState('first-aid-guide-recorded', {
   url: ADRENALINE_URL,
@@ -70,6 +75,7 @@ captureState('first-aid-step-no-sound', {
   settings: { isAudioWorking: false },
   arrange: startBeat,
 });
+captureState('first-aid-step-cpr-link', { url: '/first-aid/fa-choking/steps?step=6' });
 captureState('first-aid-step-timer', { url: BURN_STEP_URL });
 captureState('first-aid-step-timer-running', { url: BURN_STEP_URL, arrange: startCooling });
 captureState('first-aid-step-timer-due', {
@@ -115,6 +121,7 @@ captureState('first-aid-triage-bleeding', { url: '/triage/press-wound' });
 captureState('first-aid-triage-breathing', { url: '/triage/breathing' });
 captureState('first-aid-triage-age', { url: '/triage/cpr-age' });
 captureState('first-aid-triage-stroke', { url: '/triage/stroke' });
+captureState('first-aid-triage-confusion', { url: '/triage/confusion' });
 captureState('first-aid-triage-cause', { url: '/triage/cause' });
 
 captureState('first-aid-handover-empty', { url: '/handover' });

@@ -1,4 +1,4 @@
-import { router, usePathname, useSegments } from 'expo-router';
+import { usePathname } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Timer from 'lucide-react-native/icons/timer';
 import { use, type ReactElement } from 'react';
@@ -11,21 +11,16 @@ import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SCREEN_MARGIN, type ColorName } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useOpenScreen } from '../navigation/use-open-screen';
 import { useStores } from '../stores-context';
 import { BeatPulse } from './beat-pulse';
 import { CARE_BAR_MAX_FONT_SCALE, CareBarRow } from './care-bar-row';
 import type { MetronomeSession } from './metronome';
 import { openStepMode } from './open-step-mode';
-import { PinnedCareContext } from './pinned-care-context';
+import { PinnedCareContext, type PinnedCare } from './pinned-care-context';
 import type { RunningTimer } from './running-timers';
 import { Stopwatch, TimerReading } from './stopwatch';
 import { useMetronomeText } from './use-metronome-text';
-
-function useOpenScreen(): (path: string) => void {
-  const segments: string[] = useSegments();
-  // iOS presents a screen that is pushed above a sheet as a sheet too.
-  return (path) => (segments.includes('(sheets)') ? router.dismissTo(path) : router.navigate(path));
-}
 
 /** Returns a function that opens the guide or, from within the guide, the step. */
 function useOpenGuide(guideId: string, stepOrder: number | undefined): () => void {
@@ -103,6 +98,11 @@ function TimerRow({ timer }: { timer: RunningTimer }): ReactElement {
   );
 }
 
+function isTimerPinned(timer: RunningTimer, pinned: PinnedCare): boolean {
+  if (pinned.hasCareLog) return timer.dueAt === null;
+  return !timer.isFromEarlierIncident && timer.definition.id === pinned.timerId;
+}
+
 /** The running metronome and timers, except those that the screen has pinned. */
 export function CareBar(): ReactElement | null {
   const { metronome, timers } = useStores().care;
@@ -111,7 +111,7 @@ export function CareBar(): ReactElement | null {
     pinned.hasMetronome ? null : state.session,
   );
   const visibleTimers = useStore(timers.state, (state) => state.runningTimers).filter(
-    (timer) => timer.isFromEarlierIncident || timer.definition.id !== pinned.timerId,
+    (timer) => !isTimerPinned(timer, pinned),
   );
   if (!session && visibleTimers.length === 0) return null;
   return (

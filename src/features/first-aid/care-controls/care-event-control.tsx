@@ -47,7 +47,7 @@ interface CareEventControlProps {
 }
 
 export function CareEventControl({ guideId, kind, hasTimer }: CareEventControlProps): ReactElement {
-  const { haptics } = useServices();
+  const { haptics, toasts } = useServices();
   const { log } = useStores().care;
   const isLargeText = useIsLargeText();
   const { currentIncident, earlierIncidents } = useStore(log.state);
@@ -61,6 +61,7 @@ export function CareEventControl({ guideId, kind, hasTimer }: CareEventControlPr
 
   function recordEvent(): void {
     if (log.recordEvent(kind, guideId) === 'recorded') haptics.playEffect('success');
+    else toasts.showToast('Already recorded just now');
   }
 
   return (

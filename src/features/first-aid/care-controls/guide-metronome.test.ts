@@ -1,5 +1,5 @@
 import { FIRST_AID_GUIDES } from '../../../content/library';
-import { describeMetronome } from './guide-metronome';
+import { describeMetronome, isCprGuide, needsCprLink } from './guide-metronome';
 
 function getDescription(guideId: string) {
   return FIRST_AID_GUIDES.filter((guide) => guide.id === guideId).map(describeMetronome)[0];
@@ -17,5 +17,24 @@ test('names no first breaths for a 30:2 guide that has none', () => {
 });
 
 test('names the rate for continuous CPR', () => {
-  expect(getDescription('fa-cpr-adult')).toBe('110 a minute');
+  expect(getDescription('fa-cpr-adult')).toBe('Push hard, 110 a minute');
+});
+
+test('counts only the three age guides as CPR guides', () => {
+  const guideIds = FIRST_AID_GUIDES.filter(isCprGuide).map((guide) => guide.id);
+
+  expect(guideIds.sort()).toEqual(['fa-cpr-adult', 'fa-cpr-child', 'fa-cpr-infant']);
+});
+
+test.each([
+  ['fa-choking', [6]],
+  ['fa-unresponsive', [3, 7]],
+  ['fa-lightning', []],
+  ['fa-cpr-adult', []],
+])('links %s to CPR from the steps %j', (guideId, expectedOrders) => {
+  const linkedSteps = FIRST_AID_GUIDES.filter((guide) => guide.id === guideId).flatMap((guide) =>
+    guide.steps.filter((step) => needsCprLink(guide, step)),
+  );
+
+  expect(linkedSteps.map((step) => step.order)).toEqual(expectedOrders);
 });

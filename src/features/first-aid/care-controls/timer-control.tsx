@@ -49,13 +49,13 @@ function RunningTimerCard({ timer, onRestart }: RunningTimerCardProps): ReactEle
           <Text variant={isDue ? 'title' : 'largeTitle'} color={color} isTabular>
             <TimerReading timer={timer} />
           </Text>
-          <Text variant="caption" color={color}>
-            {dueAt === null ? `Since ${time}` : `Due at ${time}`}
-          </Text>
+          {dueAt !== null && <Text variant="caption" color={color}>{`Due at ${time}`}</Text>}
         </Column>
         {/* Restart is where Start was, so that a double tap on Start does not stop the timer. */}
         <Row>
-          {dueAt !== null && (
+          {dueAt === null ? (
+            <Text color={color}>{`Since ${time}`}</Text>
+          ) : (
             <Button
               label="Stop"
               accessibilityLabel={`Stop timer: ${definition.label}`}

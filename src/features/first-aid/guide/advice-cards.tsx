@@ -14,6 +14,7 @@ import { TONE_COLORS, type Tone } from '../../../ui/theme';
 const DECISION_LABELS: Record<FirstAidGuide['farFromHelp']['decision'], string> = {
   stay: 'Treat it where you are',
   walkOut: 'Leave for medical care',
+  descend: 'Go down now, carrying them if needed',
   sendForHelp: 'Bring rescuers to you',
 };
 

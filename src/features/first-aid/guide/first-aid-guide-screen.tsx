@@ -16,7 +16,7 @@ import type { FirstAidGuide } from '../../../content/schemas';
 import { Button } from '../../../ui/button';
 import { Column, Row } from '../../../ui/layout';
 import { useIsLargeText } from '../../../ui/theme';
-import { findMetronomeMode } from '../care-controls/guide-metronome';
+import { isCprGuide } from '../care-controls/guide-metronome';
 import { MetronomePanel } from '../care-controls/metronome-panel';
 import { StepControls } from '../care-controls/step-controls';
 import { HandoverLink } from '../handover/handover-link';
@@ -28,6 +28,7 @@ function FirstAidGuideDetail({ guide }: { guide: FirstAidGuide }): ReactElement 
   useUsageEvent({ targetType: 'firstaid', targetId: guide.id });
   // With large text the footer has room for one button only.
   const isLargeText = useIsLargeText();
+  const isMetronomePinned = isCprGuide(guide) && !isLargeText;
   const { tone } = SEVERITY_APPEARANCES[guide.severity];
   const stepModeButton = (
     <Button
@@ -39,7 +40,7 @@ function FirstAidGuideDetail({ guide }: { guide: FirstAidGuide }): ReactElement 
   );
   const footer = (
     <>
-      {!isLargeText && <MetronomePanel guide={guide} />}
+      {isMetronomePinned && <MetronomePanel guide={guide} />}
       <Row style={styles.footerRow}>
         {!isLargeText && stepModeButton}
         <CallEmergencyButton style={styles.callButton} />
@@ -47,11 +48,11 @@ function FirstAidGuideDetail({ guide }: { guide: FirstAidGuide }): ReactElement 
     </>
   );
   return (
-    <PinnedCareContext value={{ hasMetronome: !isLargeText && !!findMetronomeMode(guide) }}>
+    <PinnedCareContext value={{ hasMetronome: isMetronomePinned }}>
       <DetailScreen footer={footer}>
         <Column gap={8}>
           <GuideHeading guide={guide} />
-          {isLargeText && <MetronomePanel guide={guide} />}
+          {isCprGuide(guide) && isLargeText && <MetronomePanel guide={guide} />}
           {isLargeText && stepModeButton}
           <SymptomList symptoms={guide.symptoms} />
         </Column>
@@ -59,7 +60,8 @@ function FirstAidGuideDetail({ guide }: { guide: FirstAidGuide }): ReactElement 
           <Column gap={16}>
             {guide.steps.map((step) => (
               <GuideStep key={step.order} step={step} tone={tone}>
-                <StepControls guideId={guide.id} step={step} />
+                {step.metronome && !isCprGuide(guide) && <MetronomePanel guide={guide} />}
+                <StepControls guide={guide} step={step} />
               </GuideStep>
             ))}
           </Column>

@@ -18,7 +18,7 @@ export function HandoverPlaceholder(): ReactElement {
       <EmptyState
         image={<IconTile icon={ClipboardList} tone="green" size={88} isRound />}
         title="Nothing recorded yet"
-        message="Record a time in a first aid step, such as when a tourniquet went on, and it appears here for rescuers."
+        message="Times that you record in a first aid step appear here for rescuers."
       >
         <Button label="Open First Aid" onPress={() => router.dismissTo('/first-aid')} />
       </EmptyState>
@@ -29,7 +29,7 @@ export function HandoverPlaceholder(): ReactElement {
     <EmptyState
       image={<IconTile icon={TriangleAlert} tone="amber" size={88} isRound />}
       title="Saved times cannot be read"
-      message="The phone’s storage has a problem. Times that you record now still appear here."
+      message="Times that you record now still appear here."
     >
       <Button label="Try again" onPress={log.retryStorage} />
     </EmptyState>

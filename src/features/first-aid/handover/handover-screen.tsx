@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { hasCareEvents } from '../../../common/care/care-log';
+import { PinnedCareContext } from '../../../common/care/pinned-care-context';
 import { PositionSummary } from '../../../common/location/position-summary';
 import { DetailScreen } from '../../../common/screen/detail-screen';
 import { useStores } from '../../../common/stores-context';
@@ -24,29 +25,21 @@ import { HandoverEntry } from './handover-entry';
 import { HandoverPlaceholder } from './handover-placeholder';
 import { formatHandoverText } from './handover-text';
 
-/** Corrections are hidden until requested, because the phone is handed to other people. */
-function CurrentEntries({ events }: { events: readonly CareEvent[] }): ReactElement {
-  const [isEditing, setIsEditing] = useState(false);
-  const editButton = (
-    <Button
-      label={isEditing ? 'Done' : 'Edit'}
-      variant="plain"
-      isCompact
-      onPress={() => setIsEditing(!isEditing)}
-    />
-  );
+interface CurrentEntriesProps {
+  events: readonly CareEvent[];
+  isEditing: boolean;
+}
+
+function CurrentEntries({ events, isEditing }: CurrentEntriesProps): ReactElement {
   return (
-    <Column>
-      <SectionHeader title="What was done, and when" action={editButton} />
-      <ListGroup>
-        {events.map((event) => (
-          <Column key={event.id} style={[styles.entry, isEditing && styles.editedEntry]}>
-            <HandoverEntry event={event} />
-            {isEditing && <EventCorrections event={event} />}
-          </Column>
-        ))}
-      </ListGroup>
-    </Column>
+    <ListGroup>
+      {events.map((event) => (
+        <Column key={event.id} style={[styles.entry, isEditing && styles.editedEntry]}>
+          <HandoverEntry event={event} />
+          {isEditing && <EventCorrections event={event} />}
+        </Column>
+      ))}
+    </ListGroup>
   );
 }
 
@@ -56,6 +49,8 @@ function HandoverSummary(): ReactElement {
   const isLargeText = useIsLargeText();
   const log = useStore(care.log.state);
   const events = log.currentIncident?.events ?? [];
+  // Corrections are hidden until requested, because the phone is handed to other people.
+  const [isEditing, setIsEditing] = useState(false);
   useFocusEffect(useCallback(() => display.requestKeepAwake(), [display]));
 
   async function shareLog(): Promise<void> {
@@ -89,11 +84,21 @@ function HandoverSummary(): ReactElement {
   );
   return (
     <DetailScreen footer={footer}>
-      <Text variant="largeTitle" role="heading">
-        For rescuers
-      </Text>
+      <Row isSpread>
+        <Text variant="largeTitle" role="heading">
+          For rescuers
+        </Text>
+        {events.length > 0 && (
+          <Button
+            label={isEditing ? 'Done' : 'Edit'}
+            variant="plain"
+            isCompact
+            onPress={() => setIsEditing(!isEditing)}
+          />
+        )}
+      </Row>
       <UnsavedLogBanner />
-      {events.length > 0 && <CurrentEntries events={events} />}
+      {events.length > 0 && <CurrentEntries events={events} isEditing={isEditing} />}
       {log.earlierIncidents.map((incident) => (
         <EarlierIncidentCard key={incident.id} incidentId={incident.id}>
           {incident.events.map((event) => (
@@ -114,7 +119,13 @@ function HandoverSummary(): ReactElement {
 
 export function HandoverScreen(): ReactElement {
   const hasEvents = useStore(useStores().care.log.state, hasCareEvents);
-  if (hasEvents) return <HandoverSummary />;
+  if (hasEvents) {
+    return (
+      <PinnedCareContext value={{ hasCareLog: true }}>
+        <HandoverSummary />
+      </PinnedCareContext>
+    );
+  }
   return (
     <DetailScreen>
       <HandoverPlaceholder />

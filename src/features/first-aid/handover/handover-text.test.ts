@@ -28,7 +28,7 @@ const HANDOVER = {
 
 test('states the date, the UTC offset, and each time with its age', () => {
   expect(formatHandoverText(HANDOVER).split('\n')).toEqual([
-    expect.stringMatching(/^First aid log at 2 May 2027, 06:30 \(UTC[+-]\d\d:\d\d\)$/),
+    expect.stringMatching(/^First aid log at 2 May 2027 06:30 \(UTC[+-]\d+(:\d\d)?\)$/),
     '06:10 (20 min ago): Symptoms began - Seizure (fit)',
   ]);
 });

@@ -1,5 +1,3 @@
-import { format } from 'date-fns/format';
-
 import type { CareLogState } from '../../../common/care/care-log';
 import type { TimerRecords } from '../../../common/care/running-timers';
 import { findFirstAidGuide } from '../../../content/library';
@@ -7,6 +5,7 @@ import { CARE_EVENT_LABELS, type CareEvent } from '../../../domain/care-event';
 import { formatEventTime } from '../../../domain/care/event-time';
 import type { Incident } from '../../../domain/care/incident';
 import { formatAccuracy, formatCoordinates } from '../../../domain/coordinates';
+import { formatMessageTime } from '../../../domain/help-message/message-time';
 import type { PositionFix } from '../../../domain/position';
 import { formatAge, formatStopwatch } from '../../../domain/time-format';
 
@@ -49,7 +48,7 @@ export function formatHandoverText(handover: Handover): string {
   const { log, fix, now } = handover;
   const paragraphs = [
     [
-      `First aid log at ${format(now, "d MMM yyyy, HH:mm '(UTC'xxx')'")}`,
+      `First aid log at ${formatMessageTime(now)}`,
       ...formatIncident(log.currentIncident, handover),
     ],
     ...log.earlierIncidents.map((incident) => [

@@ -11,18 +11,18 @@ import { TriageCard } from './triage-card';
 
 export function FirstAidListScreen(): ReactElement {
   // With large text, a fixed banner would leave no room for the list.
-  const isBannerFixed = !useIsLargeText();
+  const isLargeText = useIsLargeText();
   return (
     <TabScreen title="First Aid" isScrollable={false}>
-      {isBannerFixed && (
+      {!isLargeText && (
         <View style={styles.fixedBanner}>
           <DisclaimerBanner />
         </View>
       )}
       <GuideSearch
         corpus="firstaid"
-        label="Search a symptom or injury"
-        header={!isBannerFixed && <DisclaimerBanner />}
+        label={isLargeText ? 'Search first aid' : 'Search a symptom or injury'}
+        header={isLargeText && <DisclaimerBanner />}
       >
         <TriageCard />
         <HandoverLink />

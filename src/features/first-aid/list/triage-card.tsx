@@ -31,9 +31,11 @@ export function TriageCard(): ReactElement {
         <Text color="onInstrument" isStrong>
           {TITLE}
         </Text>
-        <Text variant="caption" color="onInstrument">
-          Answer a few yes or no questions
-        </Text>
+        {!isLargeText && (
+          <Text variant="caption" color="onInstrument">
+            Answer a few questions
+          </Text>
+        )}
       </Column>
       <Icon icon={ChevronRight} color="onInstrument" />
     </TouchableCard>
@@ -41,6 +43,6 @@ export function TriageCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 12, paddingRight: 6 },
   tile: { padding: 10, borderRadius: RADIUS.small },
 });

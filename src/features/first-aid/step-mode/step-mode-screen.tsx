@@ -20,7 +20,7 @@ import { Button, IconButton } from '../../../ui/button';
 import { Row } from '../../../ui/layout';
 import { useIsLargeText } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/use-announcement';
-import { findMetronomeMode } from '../care-controls/guide-metronome';
+import { isCprGuide } from '../care-controls/guide-metronome';
 import { MetronomePanel } from '../care-controls/metronome-panel';
 import { TimerControl } from '../care-controls/timer-control';
 import { ClosingPage, getClosingText, StepPage } from './step-pages';
@@ -66,19 +66,21 @@ function StepMode({ guide, stepOrder }: StepModeProps): ReactElement {
   useFocusEffect(useCallback(() => display.requestKeepAwake(), [display]));
   const step = guide.steps[stepOrder - 1];
   const pageText = step?.text ?? getClosingText(guide);
-  const { status, toggleReading } = useReadAloud(pageText);
-  useAnnouncement(status === 'on' ? null : pageText);
+  const { isReading, hasFailed, toggleReading } = useReadAloud(pageText);
+  useAnnouncement(isReading ? null : pageText);
 
-  const isPinned = !useIsLargeText();
-  const pinnedCare = { hasMetronome: !!findMetronomeMode(guide), timerId: step?.timer?.id };
+  // With large text the footer has room for Back and Next only.
+  const pinnedCare = useIsLargeText()
+    ? {}
+    : { hasMetronome: isCprGuide(guide) || !!step?.metronome, timerId: step?.timer?.id };
   const header = (
     <ScreenHeader
       leading={<IconButton label="Close" icon={X} variant="secondary" onPress={goBack} />}
       action={
         <IconButton
-          label={status === 'on' ? 'Stop reading aloud' : 'Read aloud'}
+          label={isReading ? 'Stop reading aloud' : 'Read aloud'}
           icon={Volume2}
-          variant={status === 'on' ? 'primary' : 'secondary'}
+          variant={isReading ? 'primary' : 'secondary'}
           style={styles.readAloudButton}
           onPress={toggleReading}
         />
@@ -87,13 +89,13 @@ function StepMode({ guide, stepOrder }: StepModeProps): ReactElement {
   );
   const footer = (
     <>
-      {isPinned && step && <TimerControl guideId={guide.id} step={step} />}
-      {isPinned && <MetronomePanel guide={guide} />}
+      {step && pinnedCare.timerId !== undefined && <TimerControl guideId={guide.id} step={step} />}
+      {pinnedCare.hasMetronome && <MetronomePanel guide={guide} />}
       <StepNavigation guide={guide} stepOrder={stepOrder} />
     </>
   );
   return (
-    <PinnedCareContext value={isPinned ? pinnedCare : {}}>
+    <PinnedCareContext value={pinnedCare}>
       <ScreenFrame
         header={header}
         footer={footer}
@@ -102,21 +104,17 @@ function StepMode({ guide, stepOrder }: StepModeProps): ReactElement {
       >
         {/* The key returns the scroll position to the top for each step. */}
         <ScrollView key={stepOrder} contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.body]}>
-          {status === 'failed' && (
+          {hasFailed && (
             <Banner
               tone="amber"
               icon={VolumeX}
               title="This phone could not read aloud"
-              message="Its voice may be missing or busy. Ask someone to read the steps to you."
+              message="Ask someone to read the steps to you."
               isAlert
             />
           )}
           <StepProgress guide={guide} stepOrder={stepOrder} />
-          {step ? (
-            <StepPage guide={guide} step={step} isPinned={isPinned} />
-          ) : (
-            <ClosingPage guide={guide} />
-          )}
+          {step ? <StepPage guide={guide} step={step} /> : <ClosingPage guide={guide} />}
         </ScrollView>
       </ScreenFrame>
     </PinnedCareContext>

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { PinnedCareContext } from '../../../common/care/pinned-care-context';
 import { Illustration } from '../../../common/illustration';
 import type { FirstAidGuide, FirstAidStep } from '../../../content/schemas';
 import { splitStepText } from '../../../domain/step-text';
@@ -16,14 +17,13 @@ import { HandoverLink } from '../handover/handover-link';
 interface StepPageProps {
   guide: FirstAidGuide;
   step: FirstAidStep;
-  /** The screen displays the timer and the metronome in its footer. */
-  isPinned: boolean;
 }
 
 /** The prohibitions follow every step: after the last one they would come too late. */
-export function StepPage({ guide, step, isPinned }: StepPageProps): ReactElement {
+export function StepPage({ guide, step }: StepPageProps): ReactElement {
   const { action, explanation } = splitStepText(step.text);
-  const controls = <StepControls guideId={guide.id} step={step} isTimerPinned={isPinned} />;
+  const isMetronomePinned = use(PinnedCareContext).hasMetronome;
+  const controls = <StepControls guide={guide} step={step} />;
   return (
     <>
       <Column gap={8}>
@@ -33,7 +33,7 @@ export function StepPage({ guide, step, isPinned }: StepPageProps): ReactElement
         {explanation ? <Text variant="large">{explanation}</Text> : null}
       </Column>
       {/* Controls precede the illustration to be seen, unless the metronome records the event. */}
-      {step.metronome ? !isPinned && <MetronomePanel guide={guide} /> : controls}
+      {step.metronome ? !isMetronomePinned && <MetronomePanel guide={guide} /> : controls}
       {step.imageAsset ? <Illustration name={step.imageAsset} style={styles.image} /> : null}
       {step.metronome && controls}
       <DoNotCard guide={guide} />

@@ -6,6 +6,9 @@ import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useColors } from '../../../ui/theme';
 
+/** The step's own text needs the room. */
+const MAX_FONT_SCALE = 1.3;
+
 interface StepProgressProps {
   guide: FirstAidGuide;
   /** One more than the last step's on the closing page. */
@@ -29,10 +32,10 @@ export function StepProgress({ guide, stepOrder }: StepProgressProps): ReactElem
         ))}
       </Row>
       <Row isSpread>
-        <Text variant="caption" color="textMuted" isStrong>
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE} isStrong>
           {guide.title}
         </Text>
-        <Text variant="caption" color="textMuted" isTabular>
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE} isTabular>
           {stepOrder > stepCount ? 'After the steps' : `Step ${stepOrder} of ${stepCount}`}
         </Text>
       </Row>

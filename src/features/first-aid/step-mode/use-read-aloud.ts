@@ -4,25 +4,34 @@ import { useCallback, useState } from 'react';
 import { useServices } from '../../../services/services-context';
 
 interface ReadAloud {
-  status: 'off' | 'on' | 'failed';
+  isReading: boolean;
+  /** Reading the current `text` failed, which also turned reading off. */
+  hasFailed: boolean;
   toggleReading(): void;
 }
 
 /** While it is on and the screen has focus, speaks `text` each time that it changes. */
 export function useReadAloud(text: string): ReadAloud {
   const { speech } = useServices();
-  const [status, setStatus] = useState<ReadAloud['status']>('off');
-  const isOn = status === 'on';
+  const [isReading, setIsReading] = useState(false);
+  const [failedText, setFailedText] = useState<string | null>(null);
 
   useFocusEffect(
     useCallback(() => {
-      if (!isOn) return undefined;
+      if (!isReading) return undefined;
       void speech.speakText(text).then((result) => {
-        if (result === 'failed') setStatus('failed');
+        if (result !== 'failed') return;
+        setIsReading(false);
+        setFailedText(text);
       });
       return () => speech.stopSpeaking();
-    }, [speech, isOn, text]),
+    }, [speech, isReading, text]),
   );
 
-  return { status, toggleReading: () => setStatus(isOn ? 'off' : 'on') };
+  function toggleReading(): void {
+    setIsReading(!isReading);
+    setFailedText(null);
+  }
+
+  return { isReading, hasFailed: failedText === text, toggleReading };
 }
