@@ -13,6 +13,8 @@ export function startTripMaintenance(
   database: DatabaseClient,
   { appState, files, toasts }: Pick<Services, 'appState' | 'files' | 'toasts'>,
 ): () => void {
+  let isStopped = false;
+
   async function activateTripIfDue(): Promise<void> {
     try {
       const today = toCalendarDate(Date.now());
@@ -23,15 +25,19 @@ export function startTripMaintenance(
     }
   }
 
-  const unsubscribeFromDatabase = database.onReady(() => {
-    void activateTripIfDue().then(() => deleteOrphanFiles(database, files));
-  });
+  async function runLaunchTasks(): Promise<void> {
+    await activateTripIfDue();
+    if (!isStopped) await deleteOrphanFiles(database, files);
+  }
+
+  const unsubscribeFromDatabase = database.onReady(() => void runLaunchTasks());
   const unsubscribeFromAppState = appState.subscribe((visibility) => {
     const isReady = database.state.getState().status === 'ready';
     if (visibility === 'foreground' && isReady) void activateTripIfDue();
   });
 
   return () => {
+    isStopped = true;
     unsubscribeFromDatabase();
     unsubscribeFromAppState();
   };
