@@ -1,12 +1,11 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import type { UsageTarget } from '../../domain/usage-target';
 import { useRecordUsage } from './use-record-usage';
 
-/** Writes a usage event when the screen opens. */
-export function useUsageEvent({ targetType, targetId }: UsageTarget): void {
+/** Writes a usage event when the screen opens, and when it shows another target. */
+export function useUsageEvent(target: UsageTarget): void {
   const recordUsage = useRecordUsage();
-  useEffect(() => {
-    recordUsage({ targetType, targetId } as UsageTarget);
-  }, [recordUsage, targetType, targetId]);
+  const recordTarget = useEffectEvent(() => recordUsage(target));
+  useEffect(() => recordTarget(), [target.targetType, target.targetId]);
 }
