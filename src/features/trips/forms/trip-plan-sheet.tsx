@@ -44,9 +44,13 @@ function TripPlanEditor({ trip }: { trip: Trip }): ReactElement {
     setHasUnsentEdits(true);
   }
 
+  /** `shareText` may never resolve, so the edits count as sent until it reports a failure. */
   async function sendMessage(): Promise<void> {
     setHasUnsentEdits(false);
-    setHasShareFailed((await sharing.shareText(message)) === 'failed');
+    setHasShareFailed(false);
+    if ((await sharing.shareText(message)) === 'opened') return;
+    setHasShareFailed(true);
+    if (hasUnsentEdits) setHasUnsentEdits(true);
   }
 
   return (
