@@ -6,7 +6,7 @@ import { insertMediaEntry } from '../../src/database/media-files';
 import { updateProfile } from '../../src/database/profile';
 import type { SqlExecutor } from '../../src/database/sql';
 import { insertEntry } from '../../src/database/trip-entries';
-import { activateTrip, endTrip, findTrip, insertTrip } from '../../src/database/trips';
+import { activateTrip, endTrip, findTrip, upsertTrip } from '../../src/database/trips';
 import { recordUsageEvent } from '../../src/database/usage-events';
 import { parseCalendarDate, toCalendarDate } from '../../src/domain/trips/calendar-date';
 import { summarizeLevels } from '../../src/domain/trips/waveform';
@@ -86,7 +86,7 @@ async function insertSampleTrip(context: SampleContext, trip: SampleTrip): Promi
     startDate: getRelativeDate(trip.startDayOffset),
     endDate: getRelativeDate(trip.endDayOffset),
   };
-  await insertTrip(sql, trip.id, { ...trip, ...dates }, Date.now());
+  await upsertTrip(sql, trip.id, { ...trip, ...dates }, Date.now());
   if (trip.status === 'planned') return;
   // Usage events are written only to the active trip.
   await activateTrip(sql, trip.id, today);

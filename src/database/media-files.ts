@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import type { PhotoItem, VoiceItem } from '../domain/trips/timeline';
+import type { NewItem, PhotoItem, VoiceItem } from '../domain/trips/timeline';
 import type { FileService } from '../services/files';
 import type { DatabaseClient } from './database-client';
 import { logStorageFailure } from './log-storage-failure';
@@ -15,7 +15,7 @@ const pathRowSchema = v.object({ path: v.string() });
 export interface CapturedMedia {
   tripId: string;
   temporaryUri: string;
-  entry: Omit<PhotoItem, 'filePath'> | Omit<VoiceItem, 'filePath'>;
+  entry: Omit<NewItem<PhotoItem>, 'filePath'> | Omit<NewItem<VoiceItem>, 'filePath'>;
 }
 
 async function getMediaDirectory(sql: SqlExecutor): Promise<string> {

@@ -15,7 +15,7 @@ async function insertCareEvent(sql: SqlExecutor, occurredAt: number) {
   );
 }
 
-test('merges entries, usage events and care events, newest first', async () => {
+async function listItemOfEachTable() {
   const { database } = await startDatabase();
   await seedTrip(database);
   await database.write(async (sql) => {
@@ -23,10 +23,31 @@ test('merges entries, usage events and care events, newest first', async () => {
     await recordUsageEvent(sql, 'usage', { targetType: 'tool', targetId: 'compass' }, 1);
     await insertCareEvent(sql, 3);
   });
+  return database.read((sql) => listTimelinePage(sql, 'trip', null));
+}
 
-  const items = await database.read((sql) => listTimelinePage(sql, 'trip', null));
+afterEach(() => {
+  jest.restoreAllMocks();
+});
+
+test('merges entries, usage events and care events, newest first', async () => {
+  const items = await listItemOfEachTable();
 
   expect(items.map((item) => item.kind)).toEqual(['care', 'text', 'usage']);
+});
+
+test('stores the UTC offset with an entry and a usage event', async () => {
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-345);
+
+  const [, note, usage] = await listItemOfEachTable();
+
+  expect([note?.utcOffsetMinutes, usage?.utcOffsetMinutes]).toEqual([345, 345]);
+});
+
+test('stores the current UTC offset with a care event', async () => {
+  const [careItem] = await listItemOfEachTable();
+
+  expect(careItem?.utcOffsetMinutes).toBeCloseTo(-new Date().getTimezoneOffset());
 });
 
 test('pages through items with equal times without a gap or a repeat', async () => {
@@ -46,7 +67,7 @@ test('pages through items with equal times without a gap or a repeat', async () 
   expect([...firstPage, ...secondPage].map((item) => item.id).sort()).toEqual(entryIds.sort());
 });
 
-test('keeps a care event when its trip is deleted', async () => {
+test('keeps a care event of an open incident when its trip is deleted', async () => {
   const { database, disk, mediaStore } = await startDatabase();
   await seedTrip(database);
   await database.write((sql) => insertCareEvent(sql, 1));
@@ -54,6 +75,17 @@ test('keeps a care event when its trip is deleted', async () => {
   await mediaStore.deleteTrip('trip');
 
   expect(selectColumn(disk, 'SELECT trip_id FROM care_events')).toEqual([null]);
+});
+
+test('deletes a care event of a closed incident with its trip', async () => {
+  const { database, disk, mediaStore } = await startDatabase();
+  await seedTrip(database);
+  await database.write((sql) => insertCareEvent(sql, 1));
+  disk.database.run('UPDATE care_incidents SET closed_at = 2');
+
+  await mediaStore.deleteTrip('trip');
+
+  expect(selectColumn(disk, 'SELECT id FROM care_events')).toEqual([]);
 });
 
 test.each([

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import type { TimelineItem } from '../domain/trips/timeline';
 import { selectRows, type SqlExecutor } from './sql';
-import { noteRowSchema, photoRowSchema, voiceRowSchema } from './trip-entries';
+import { itemColumns, noteRowSchema, photoRowSchema, voiceRowSchema } from './trip-entries';
 
 export const TIMELINE_PAGE_SIZE = 30;
 
@@ -12,30 +12,29 @@ const timelineRowSchema = v.variant('kind', [
   photoRowSchema,
   voiceRowSchema,
   v.object({
+    ...itemColumns,
     kind: v.literal('usage'),
-    id: v.string(),
-    occurredAt: v.number(),
     targetType: v.string(),
     targetId: v.string(),
   }),
-  v.object({
-    kind: v.literal('care'),
-    id: v.string(),
-    occurredAt: v.number(),
-    careKind: v.string(),
-  }),
+  v.object({ ...itemColumns, kind: v.literal('care'), careKind: v.string() }),
 ]);
 
 // SQLite merges the three `*_by_time` indexes and stops at the limit, without sorting.
 const SELECT_PAGE = `
-  SELECT id, created_at AS occurredAt, kind, text, file_path AS filePath,
-    duration_sec AS durationSec, levels, NULL AS targetType, NULL AS targetId, NULL AS careKind
+  SELECT id, created_at AS occurredAt, utc_offset_minutes AS utcOffsetMinutes, kind,
+    text, file_path AS filePath, duration_sec AS durationSec, levels,
+    NULL AS targetType, NULL AS targetId, NULL AS careKind
   FROM trip_entries WHERE trip_id = ?1 AND (created_at, id) < (?2, ?3)
   UNION ALL
-  SELECT id, occurred_at, 'usage', NULL, NULL, NULL, NULL, target_type, target_id, NULL
+  SELECT id, occurred_at, utc_offset_minutes, 'usage',
+    NULL, NULL, NULL, NULL,
+    target_type, target_id, NULL
   FROM usage_events WHERE trip_id = ?1 AND (occurred_at, id) < (?2, ?3)
   UNION ALL
-  SELECT id, occurred_at, 'care', NULL, NULL, NULL, NULL, NULL, NULL, kind
+  SELECT id, occurred_at, utc_offset_minutes, 'care',
+    NULL, NULL, NULL, NULL,
+    NULL, NULL, kind
   FROM care_events WHERE trip_id = ?1 AND (occurred_at, id) < (?2, ?3)
   ORDER BY occurredAt DESC, id DESC LIMIT ${TIMELINE_PAGE_SIZE}`;
 

@@ -1,9 +1,12 @@
 import * as v from 'valibot';
 
-import type { NoteItem, PhotoItem, VoiceItem } from '../domain/trips/timeline';
+import { getUtcOffsetMinutes } from '../domain/trips/calendar-date';
+import type { NewItem, NoteItem, PhotoItem, VoiceItem } from '../domain/trips/timeline';
 import { selectFirstRow, selectRows, type SqlExecutor } from './sql';
 
-const itemColumns = { id: v.string(), occurredAt: v.number() };
+export const itemColumns = { id: v.string(), occurredAt: v.number(), utcOffsetMinutes: v.number() };
+
+const ENTRY_COLUMNS = 'id, kind, created_at AS occurredAt, utc_offset_minutes AS utcOffsetMinutes';
 
 export const noteRowSchema = v.object({
   ...itemColumns,
@@ -32,18 +35,21 @@ export type EntryCounts = v.InferOutput<typeof countsRowSchema>;
 export async function insertEntry(
   sql: SqlExecutor,
   tripId: string,
-  entry: NoteItem | PhotoItem | VoiceItem,
+  entry: NewItem<NoteItem> | NewItem<PhotoItem> | NewItem<VoiceItem>,
 ): Promise<void> {
+  const { id, kind, occurredAt } = entry;
+  const utcOffsetMinutes = getUtcOffsetMinutes(occurredAt);
   const text = entry.kind === 'text' ? entry.text : null;
   const filePath = entry.kind === 'text' ? null : entry.filePath;
   const durationSec = entry.kind === 'voice' ? entry.durationSec : null;
   const levels = entry.kind === 'voice' ? JSON.stringify(entry.levels) : null;
   // A COMMIT can report a failure after it took effect; the retry then finds its own row.
   await sql.execute(
-    `INSERT INTO trip_entries (id, trip_id, kind, text, file_path, duration_sec, levels, created_at)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?)
+    `INSERT INTO trip_entries
+       (id, trip_id, kind, text, file_path, duration_sec, levels, created_at, utc_offset_minutes)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)
      ON CONFLICT (id) DO UPDATE SET text = excluded.text`,
-    [entry.id, tripId, entry.kind, text, filePath, durationSec, levels, entry.occurredAt],
+    [id, tripId, kind, text, filePath, durationSec, levels, occurredAt, utcOffsetMinutes],
   );
 }
 
@@ -51,8 +57,7 @@ export function findNote(sql: SqlExecutor, entryId: string): Promise<NoteItem | 
   return selectFirstRow(
     sql,
     noteRowSchema,
-    `SELECT id, kind, text, created_at AS occurredAt FROM trip_entries
-     WHERE id = ? AND kind = 'text'`,
+    `SELECT ${ENTRY_COLUMNS}, text FROM trip_entries WHERE id = ? AND kind = 'text'`,
     [entryId],
   );
 }
@@ -71,7 +76,7 @@ export function listPhotos(sql: SqlExecutor, tripId: string): Promise<PhotoItem[
   return selectRows(
     sql,
     photoRowSchema,
-    `SELECT id, kind, file_path AS filePath, created_at AS occurredAt FROM trip_entries
+    `SELECT ${ENTRY_COLUMNS}, file_path AS filePath FROM trip_entries
      WHERE trip_id = ? AND kind = 'photo' ORDER BY created_at DESC, id DESC`,
     [tripId],
   );

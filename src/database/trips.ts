@@ -61,37 +61,20 @@ export function listTripPage(sql: SqlExecutor, previousTrip: Trip | null): Promi
   );
 }
 
-export async function insertTrip(
+/** Inserts a planned trip, or updates the trip with `tripId` and keeps its status. */
+export async function upsertTrip(
   sql: SqlExecutor,
   tripId: string,
-  input: TripInput,
+  { title, startDate, endDate, expectedReturnTime, notes }: TripInput,
   now: number,
 ): Promise<void> {
   await sql.execute(
     `INSERT INTO trips
        (id, title, start_date, end_date, expected_return_time, notes, status, created_at)
-     VALUES (?, ?, ?, ?, ?, ?, 'planned', ?)`,
-    [
-      tripId,
-      input.title,
-      input.startDate,
-      input.endDate,
-      input.expectedReturnTime,
-      input.notes,
-      now,
-    ],
-  );
-}
-
-export async function updateTrip(
-  sql: SqlExecutor,
-  tripId: string,
-  input: TripInput,
-): Promise<void> {
-  await sql.execute(
-    `UPDATE trips SET title = ?, start_date = ?, end_date = ?, expected_return_time = ?, notes = ?
-     WHERE id = ?`,
-    [input.title, input.startDate, input.endDate, input.expectedReturnTime, input.notes, tripId],
+     VALUES (?1, ?2, ?3, ?4, ?5, ?6, 'planned', ?7)
+     ON CONFLICT (id) DO UPDATE
+     SET title = ?2, start_date = ?3, end_date = ?4, expected_return_time = ?5, notes = ?6`,
+    [tripId, title, startDate, endDate, expectedReturnTime, notes, now],
   );
 }
 
@@ -122,5 +105,11 @@ export async function activateDueTrip(sql: SqlExecutor, today: string): Promise<
 
 /** Cascades to the trip's entries and usage events. `deleteOrphanFiles` then removes its files. */
 export async function deleteTrip(sql: SqlExecutor, tripId: string): Promise<void> {
+  // The handover still needs the care events of an open incident.
+  await sql.execute(
+    `DELETE FROM care_events WHERE trip_id = ?
+     AND incident_id IN (SELECT id FROM care_incidents WHERE closed_at IS NOT NULL)`,
+    [tripId],
+  );
   await sql.execute('DELETE FROM trips WHERE id = ?', [tripId]);
 }

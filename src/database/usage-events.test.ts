@@ -8,7 +8,7 @@ async function createUsageLog(status: 'active' | 'planned' = 'active') {
   const { database, disk, services } = await startDatabase();
   await seedTrip(database, { status });
   return {
-    recordAt: (time: string, target = GUIDE) =>
+    recordUsage: (time: string, target = GUIDE) =>
       database.write((sql) =>
         recordUsageEvent(sql, services.ids.createUuid(), target, Date.parse(`2027-05-01T${time}Z`)),
       ),
@@ -22,34 +22,34 @@ test.each([
   ['measures from the recorded event, not the last view', ['10:00:00', '10:09:00', '10:11:00'], 2],
   ['records a view after the clock was set back an hour', ['10:00:00', '09:00:00'], 2],
 ])('%s', async (_, times, expectedCount) => {
-  const { recordAt, countEvents } = await createUsageLog();
+  const { recordUsage, countEvents } = await createUsageLog();
 
-  for (const time of times) await recordAt(time);
+  for (const time of times) await recordUsage(time);
 
   expect(countEvents()).toBe(expectedCount);
 });
 
 test('writes one event for two concurrent calls', async () => {
-  const { recordAt, countEvents } = await createUsageLog();
+  const { recordUsage, countEvents } = await createUsageLog();
 
-  await Promise.all([recordAt('10:00:00'), recordAt('10:00:00')]);
+  await Promise.all([recordUsage('10:00:00'), recordUsage('10:00:00')]);
 
   expect(countEvents()).toBe(1);
 });
 
 test('does not merge different targets', async () => {
-  const { recordAt, countEvents } = await createUsageLog();
-  await recordAt('10:00:00');
+  const { recordUsage, countEvents } = await createUsageLog();
+  await recordUsage('10:00:00');
 
-  await recordAt('10:00:01', { targetType: 'tool', targetId: 'compass' });
+  await recordUsage('10:00:01', { targetType: 'tool', targetId: 'compass' });
 
   expect(countEvents()).toBe(2);
 });
 
 test('writes nothing without an active trip', async () => {
-  const { recordAt, countEvents } = await createUsageLog('planned');
+  const { recordUsage, countEvents } = await createUsageLog('planned');
 
-  await recordAt('10:00:00');
+  await recordUsage('10:00:00');
 
   expect(countEvents()).toBe(0);
 });

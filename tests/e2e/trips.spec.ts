@@ -111,3 +111,23 @@ test('trips-delete: deleting a trip returns to the list without it', async ({ pr
   await expect(preview.getControl(/^Coast path/)).toBeVisible();
   await expect(preview.getControl(/^Lake camp/)).toHaveCount(0);
 });
+
+test('trips-time-zone: a note keeps its recorded time in another time zone', async ({
+  preview,
+  browser,
+  page,
+}) => {
+  await page.clock.setFixedTime('2027-06-02T06:30+08:00');
+  await preview.open(SAMPLE_TRIP);
+  await preview.pressControl('Add note');
+  await preview.enterText('Note', 'Sunrise');
+  await preview.pressControl('Save');
+  await preview.getControl('Note from 06:30: Sunrise').waitFor();
+  const storageState = await page.context().storageState();
+
+  const homePage = await browser.newPage({ storageState, timezoneId: 'America/Los_Angeles' });
+  await homePage.goto(page.url());
+
+  await expect(homePage.getByLabel('Note from 06:30: Sunrise')).toBeVisible();
+  await homePage.close();
+});

@@ -4,7 +4,7 @@ import type { FakeDisk } from '../../dev/fakes/fake-disk';
 import { createFakePhone, type FakePhone } from '../support/fake-phone';
 
 /**
- * `before` and `after` place the fault relative to the operation's effect. A failure rejects one
+ * `before` and `after` give the fault's timing relative to the operation's effect. A failure rejects one
  * operation. A kill leaves it pending forever and lets no later operation run.
  */
 export const FAULT_KINDS = [

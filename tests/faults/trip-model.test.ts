@@ -42,14 +42,14 @@ async function createTrip({ app, trips, stepIndex }: Step, isDue: boolean) {
 const APP_OPERATIONS = {
   createDueTrip: (step: Step) => createTrip(step, true),
   createFutureTrip: (step: Step) => createTrip(step, false),
-  async useTool({ app, trips, stepIndex }: Step) {
+  async recordToolUsage({ app, trips, stepIndex }: Step) {
     await app.database.write((sql) =>
       recordUsageEvent(sql, `usage-${stepIndex}`, { targetType: 'tool', targetId: 'compass' }, 0),
     );
     const activeTrip = trips.find((trip) => trip.status === 'active');
     if (activeTrip) activeTrip.hasUsageEvent = true;
   },
-  async restart(step: Step) {
+  async restartApp(step: Step) {
     step.app = await launchApp(step.app.disk);
     const dueTrip = step.trips.findLast((trip) => trip.status === 'planned' && trip.isDue);
     if (dueTrip && !step.trips.some((trip) => trip.status === 'active')) dueTrip.status = 'active';
@@ -63,12 +63,12 @@ async function addMedia({ app, stepIndex }: Step, trip: ModelTrip, capture: type
 }
 
 const TRIP_OPERATIONS = {
-  async activate({ app, trips }: Step, trip: ModelTrip) {
+  async activateTrip({ app, trips }: Step, trip: ModelTrip) {
     await app.database.write((sql) => activateTrip(sql, trip.id, toCalendarDate(Date.now())));
     for (const otherTrip of trips) if (otherTrip.status === 'active') otherTrip.status = 'ended';
     trip.status = 'active';
   },
-  async end({ app }: Step, trip: ModelTrip) {
+  async endTrip({ app }: Step, trip: ModelTrip) {
     await app.database.write((sql) => endTrip(sql, trip.id, toCalendarDate(Date.now())));
     trip.status = 'ended';
   },

@@ -64,6 +64,17 @@ captureState('trips-form-save-failed', {
 captureState('trips-detail', DETAIL);
 captureState('trips-detail-planned', { url: '/trips/sample-forest-loop', hasSampleData: true });
 captureState('trips-detail-ended', { url: '/trips/sample-lake-camp', hasSampleData: true });
+captureState('trips-detail-longest-text', {
+  url: '/trips',
+  async arrange(preview) {
+    await preview.pressControl('New trip');
+    await preview.enterText('Title', LONGEST_TITLE);
+    await preview.enterText('Notes', `黄山 🏔️ "North" route\n${'W'.repeat(60)}`);
+    await preview.pressControl('Make active', 'switch');
+    await preview.pressControl('Save');
+    await preview.pressControl(new RegExp(`^${LONGEST_TITLE}`));
+  },
+});
 captureState('trips-detail-options', {
   ...DETAIL,
   arrange: (preview) => preview.pressControl('Trip options'),

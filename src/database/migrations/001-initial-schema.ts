@@ -42,7 +42,8 @@ export const INITIAL_SCHEMA: readonly string[] = [
     file_path TEXT,
     duration_sec INTEGER,
     levels TEXT,
-    created_at INTEGER NOT NULL
+    created_at INTEGER NOT NULL,
+    utc_offset_minutes INTEGER NOT NULL
   )`,
   `CREATE INDEX trip_entries_by_time ON trip_entries (trip_id, created_at, id)`,
   `CREATE INDEX trip_entries_by_kind ON trip_entries (trip_id, kind, created_at, id)`,
@@ -53,7 +54,8 @@ export const INITIAL_SCHEMA: readonly string[] = [
     target_type TEXT NOT NULL,
     target_id TEXT NOT NULL,
     tool_name TEXT,
-    occurred_at INTEGER NOT NULL
+    occurred_at INTEGER NOT NULL,
+    utc_offset_minutes INTEGER NOT NULL
   )`,
   `CREATE INDEX usage_events_by_time ON usage_events (trip_id, occurred_at, id)`,
 
@@ -62,13 +64,16 @@ export const INITIAL_SCHEMA: readonly string[] = [
     started_at INTEGER NOT NULL,
     closed_at INTEGER
   )`,
+  // The default is the phone's UTC offset at the time of the insert.
   `CREATE TABLE care_events (
     id TEXT PRIMARY KEY NOT NULL,
     incident_id TEXT NOT NULL REFERENCES care_incidents (id) ON DELETE CASCADE,
     trip_id TEXT REFERENCES trips (id) ON DELETE SET NULL,
     kind TEXT NOT NULL,
     guide_id TEXT,
-    occurred_at INTEGER NOT NULL
+    occurred_at INTEGER NOT NULL,
+    utc_offset_minutes INTEGER NOT NULL
+      DEFAULT ((unixepoch('now', 'localtime') - unixepoch('now')) / 60)
   )`,
   `CREATE INDEX care_events_by_incident ON care_events (incident_id, occurred_at)`,
   `CREATE INDEX care_events_by_time ON care_events (trip_id, occurred_at, id)`,

@@ -5,7 +5,7 @@ import type { Trip } from '../../domain/trips/trip';
 import { createDatabaseClient, type DatabaseClient } from '../database-client';
 import type { CapturedMedia } from '../media-files';
 import { createMediaStore } from '../media-store';
-import { activateTrip, endTrip, insertTrip } from '../trips';
+import { activateTrip, endTrip, upsertTrip } from '../trips';
 
 /** Starts a client over `phone`, or over a new one. A later client replaces its connection. */
 export async function startDatabase(existingPhone?: FakePhone) {
@@ -33,7 +33,7 @@ export function buildTrip(overrides: Partial<Trip> = {}): Trip {
 export async function seedTrip(database: DatabaseClient, overrides: Partial<Trip> = {}) {
   const trip = buildTrip(overrides);
   await database.write(async (sql) => {
-    await insertTrip(sql, trip.id, trip, trip.createdAt);
+    await upsertTrip(sql, trip.id, trip, trip.createdAt);
     if (trip.status === 'active') await activateTrip(sql, trip.id, trip.startDate);
     if (trip.status === 'ended') await endTrip(sql, trip.id, trip.startDate);
   });

@@ -17,3 +17,8 @@ export function parseCalendarDate(calendarDate: string, timeOfDay = '12:00'): Da
   const [hours = 0, minutes = 0] = timeOfDay.split(':').map(Number);
   return new Date(year, month - 1, day, hours, minutes);
 }
+
+/** Positive east of Greenwich. */
+export function getUtcOffsetMinutes(instant: number): number {
+  return -new Date(instant).getTimezoneOffset();
+}

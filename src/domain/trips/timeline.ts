@@ -1,13 +1,20 @@
 import { toCalendarDate } from './calendar-date';
 
+const MINUTE_MS = 60_000;
+
 export const PHOTOS_PER_ROW = 3;
 /** Photos further apart than this each show their own time. */
-const MAX_PHOTO_ROW_SPAN_MS = 10 * 60_000;
+const MAX_PHOTO_ROW_SPAN_MS = 10 * MINUTE_MS;
 
 interface BaseItem {
   id: string;
   occurredAt: number;
+  /** Of the time zone that the phone was in at `occurredAt`. */
+  utcOffsetMinutes: number;
 }
+
+/** An item to store. The repository adds the offset. */
+export type NewItem<Item extends BaseItem> = Omit<Item, 'utcOffsetMinutes'>;
 
 export interface NoteItem extends BaseItem {
   kind: 'text';
@@ -50,6 +57,21 @@ export interface TimelineRow {
   isLastOfDay: boolean;
 }
 
+/**
+ * For display only: the instant at which the phone's clock reads what it read when `item` occurred.
+ * A sunrise photo so keeps its day and time after the flight home.
+ */
+export function getRecordedClockTime({ occurredAt, utcOffsetMinutes }: BaseItem): number {
+  const clock = new Date(occurredAt + utcOffsetMinutes * MINUTE_MS);
+  return new Date(
+    clock.getUTCFullYear(),
+    clock.getUTCMonth(),
+    clock.getUTCDate(),
+    clock.getUTCHours(),
+    clock.getUTCMinutes(),
+  ).getTime();
+}
+
 function canAppendPhoto(row: TimelineRow, photo: PhotoItem): boolean {
   return (
     row.item.kind === 'photo' &&
@@ -58,11 +80,11 @@ function canAppendPhoto(row: TimelineRow, photo: PhotoItem): boolean {
   );
 }
 
-/** Groups `items`, which are newest first, by local day, and adjacent photos into grid rows. */
+/** Groups `items`, which are newest first, by recorded day, and adjacent photos into grid rows. */
 export function groupTimeline(items: readonly TimelineItem[]): TimelineRow[] {
   const rows: TimelineRow[] = [];
   for (const item of items) {
-    const calendarDate = toCalendarDate(item.occurredAt);
+    const calendarDate = toCalendarDate(getRecordedClockTime(item));
     const previousRow = rows[rows.length - 1];
     const isSameDay = previousRow?.calendarDate === calendarDate;
     if (isSameDay && item.kind === 'photo' && canAppendPhoto(previousRow, item)) {

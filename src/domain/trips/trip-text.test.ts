@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
 import { buildTrip } from '../../database/test-support/trip-builders';
-import { formatDateRange, formatDayHeading, formatTripDates } from './trip-text';
+import { formatDateRange, formatDayHeading, formatTripDates, formatTripDay } from './trip-text';
 
 /** Jest cannot change its own time zone, so `script` runs in a child process. */
 function evaluateInTimeZone(timeZone: string, script: string) {
@@ -50,6 +50,10 @@ test.each([
   ['2027-01-10', 'Yesterday'],
   ['2027-01-09', 'Sat 9 Jan'],
   ['2026-12-31', 'Thu 31 Dec 2026'],
-])('heads %s with "%s"', (calendarDate, expectedText) => {
+])('formats the heading of %s as "%s"', (calendarDate, expectedText) => {
   expect(formatDayHeading(calendarDate, '2027-01-11')).toBe(expectedText);
+});
+
+test('counts the days of a trip without an end date across a new year', () => {
+  expect(formatTripDay(buildTrip({ startDate: '2026-12-30' }), '2027-01-03')).toBe('Day 5');
 });

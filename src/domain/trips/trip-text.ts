@@ -31,11 +31,16 @@ export function formatDateRange({
   return `${formatDate(startDate, startPattern)} – ${endText}`;
 }
 
+/** `Day 2`, or `null` when `calendarDate` is outside the trip's dates. */
+export function formatTripDay({ startDate, endDate }: Trip, calendarDate: string): string | null {
+  if (calendarDate < startDate || (endDate !== null && calendarDate > endDate)) return null;
+  return `Day ${countDaysBetween(startDate, calendarDate) + 1}`;
+}
+
 /** The dates, after `Day 2` while an active trip is within them. */
 export function formatTripDates(trip: Trip, today: string): string {
-  const isWithinDates = trip.startDate <= today && today <= (trip.endDate ?? today);
-  if (trip.status !== 'active' || !isWithinDates) return formatDateRange(trip);
-  return `Day ${countDaysBetween(trip.startDate, today) + 1} · ${formatDateRange(trip)}`;
+  const tripDay = trip.status === 'active' ? formatTripDay(trip, today) : null;
+  return tripDay ? `${tripDay} · ${formatDateRange(trip)}` : formatDateRange(trip);
 }
 
 /** `Today`, `Yesterday` or `Sat 9 Jan`, with the year when it is not the current one. */

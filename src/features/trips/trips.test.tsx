@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
+import { router } from 'expo-router';
 
 import { advanceTime, enterText, pressControl } from '../../../tests/support/render-app';
-import { captureClip, capturePhoto, selectColumn } from '../../database/test-support/trip-builders';
+import { selectColumn } from '../../database/test-support/trip-builders';
 import { toCalendarDate } from '../../domain/trips/calendar-date';
 import {
   choosePhotoAction,
@@ -123,54 +124,27 @@ describe('trip detail', () => {
     ).toBeOnTheScreen();
   });
 
-  test('saves a photo through "Try again" after a failed save', async () => {
+  test('asks before a typed note is discarded by going back', async () => {
+    const app = await renderTrips({ url: '/trip-note?tripId=trip' });
+    await enterText('Note', 'Spring is dry');
+    act(() => router.back());
+
+    await app.closeSystemScreen(false);
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Spring is dry');
+  });
+
+  test('saves a failed photo through "Try again" after the user left the trip', async () => {
     const app = await renderTrips({ settings: { storage: 'full' } });
     await choosePhotoAction('Pick from library');
     await app.closeSystemScreen(true);
+    await pressControl('Back');
     await app.setDeviceState({ storage: 'working' });
+    await navigateTo('/trips/trip');
 
     await pressControl('Try again');
 
     expect(screen.getByRole('button', { name: /^Photo from/ })).toBeOnTheScreen();
-  });
-
-  test('shows "File missing" for a photo and a clip without files', async () => {
-    await renderTrips({
-      async seed({ disk, mediaStore }) {
-        await mediaStore.saveMedia([capturePhoto(disk, 'photo'), captureClip(disk, 'clip')]);
-        disk.files.clear();
-      },
-    });
-    await advanceTime(1);
-
-    expect(screen.getAllByText('File missing')).toHaveLength(2);
-  });
-
-  test('returns to the trip after its only photo is deleted', async () => {
-    const app = await renderTrips({
-      seed: ({ disk, mediaStore }) => mediaStore.saveMedia([capturePhoto(disk, 'photo')]),
-    });
-    await pressControl(/^Photo from/);
-
-    await pressControl('Delete photo');
-    await app.closeSystemScreen(true);
-
-    expect(screen.getByText('Nothing logged yet')).toBeOnTheScreen();
-  });
-
-  test('opens a photo that was added after the viewer was last open', async () => {
-    const app = await renderTrips({
-      seed: ({ disk, mediaStore }) => mediaStore.saveMedia([capturePhoto(disk, 'photo')]),
-    });
-    await pressControl(/^Photo from/);
-    await pressControl('Close');
-    jest.setSystemTime(new Date(2999, 0, 1, 7, 30));
-    await choosePhotoAction('Pick from library');
-    await app.closeSystemScreen(true);
-
-    await pressControl('Photo from 07:30');
-
-    expect(screen.getByText('1 of 2')).toBeOnTheScreen();
   });
 
   test('asks to stop a sounding whistle before recording', async () => {
@@ -194,6 +168,29 @@ describe('trip detail', () => {
     await pressControl('Back');
 
     expect(selectColumn(app.disk, 'SELECT duration_sec FROM trip_entries')).toEqual([3]);
+  });
+
+  test('offers a retry on the trips list for a recording that failed to save on leaving', async () => {
+    const app = await renderTrips({ settings: { ...MICROPHONE_GRANTED, storage: 'full' } });
+    await pressControl('Record voice');
+    await advanceTime(3000);
+    await pressControl('Back');
+    await navigateTo('/trips');
+    await app.setDeviceState({ storage: 'working' });
+
+    await pressControl('Try again');
+
+    expect(selectColumn(app.disk, 'SELECT duration_sec FROM trip_entries')).toEqual([3]);
+  });
+
+  test('plays no success haptic when switching trips is declined', async () => {
+    const app = await renderTrips({ trips: [{ id: 'first' }, { status: 'planned' }] });
+    const playEffect = jest.spyOn(app.services.haptics, 'playEffect');
+    await pressControl('Make active');
+
+    await app.closeSystemScreen(false);
+
+    expect(playEffect).not.toHaveBeenCalled();
   });
 
   test('disables the voice button with an explanation after a denial', async () => {
@@ -228,6 +225,19 @@ test('shares the edited trip plan with the notes that the user opted into', asyn
   expect(app.device.getState().systemScreen).toEqual({
     kind: 'share',
     text: 'Back on Friday.\n\nNotes: North route',
+  });
+});
+
+test('asks before discarding an edited trip plan whose share sheet did not open', async () => {
+  const app = await renderTrips({ url: '/trip-plan?tripId=trip' });
+  jest.spyOn(app.services.sharing, 'shareText').mockResolvedValue('failed');
+  await enterText('Message', 'Back on Friday.');
+  await pressControl('Send');
+
+  await pressControl('Close');
+
+  expect(app.device.getState().systemScreen).toMatchObject({
+    request: { confirmLabel: 'Discard' },
   });
 });
 

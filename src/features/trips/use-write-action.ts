@@ -7,8 +7,11 @@ interface WriteFailure {
   error: unknown;
 }
 
+/** A write that asks for confirmation resolves to `canceled` when the user declines. */
+type Write = () => Promise<void> | Promise<'saved' | 'canceled'>;
+
 /** Runs a write that no form owns. Resolves to whether it succeeded, and never rejects. */
-export type RunWrite = (failureTitle: string, write: () => Promise<void>) => Promise<boolean>;
+export type RunWrite = (failureTitle: string, write: Write) => Promise<boolean>;
 
 interface WriteAction {
   failure: WriteFailure | null;
@@ -22,7 +25,7 @@ export function useWriteAction(): WriteAction {
     async (failureTitle, write) => {
       setFailure(null);
       try {
-        await write();
+        if ((await write()) === 'canceled') return false;
         haptics.playEffect('success');
         return true;
       } catch (error) {

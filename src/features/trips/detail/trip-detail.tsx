@@ -57,7 +57,7 @@ export function TripDetail({ trip }: { trip: Trip }): ReactElement {
       <FailedSavesBanner />
       <PhotoProblemBanner capture={photoCapture} />
       <RecorderNoticeBanner recorder={recorder} />
-      <TripHeading trip={trip} today={today} onActivate={tripActions.activate} />
+      <TripHeading trip={trip} today={today} actions={tripActions} isRecording={isRecording} />
       {isMicrophoneDenied && <MicrophoneDeniedBanner />}
     </>
   );
@@ -93,8 +93,7 @@ export function TripDetail({ trip }: { trip: Trip }): ReactElement {
           footer={isRecording ? <RecordingPanel recorder={recorder} /> : toolbar}
         >
           <TripTimeline
-            tripId={trip.id}
-            status={trip.status}
+            trip={trip}
             today={today}
             header={header}
             listRef={listRef}

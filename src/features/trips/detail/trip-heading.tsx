@@ -1,11 +1,10 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import Route from 'lucide-react-native/icons/route';
-import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Trip } from '../../../domain/trips/trip';
+import { listSuggestedActions } from '../../../domain/trips/trip-actions';
 import { formatExpectedReturn, formatTripDates } from '../../../domain/trips/trip-text';
 import { useServices } from '../../../services/services-context';
 import { Button } from '../../../ui/button';
@@ -13,8 +12,8 @@ import { Icon, type IconComponent } from '../../../ui/icon';
 import { Column, Row } from '../../../ui/layout';
 import { Tag } from '../../../ui/tag';
 import { Text } from '../../../ui/text';
-import { openTripPlan } from '../trip-routes';
 import { STATUS_TAGS } from '../trip-status';
+import type { TripActions } from './use-trip-actions';
 
 function DetailLine({ icon, text }: { icon: IconComponent; text: string }): ReactElement {
   return (
@@ -30,12 +29,14 @@ function DetailLine({ icon, text }: { icon: IconComponent; text: string }): Reac
 interface TripHeadingProps {
   trip: Trip;
   today: string;
-  onActivate: () => void;
+  actions: TripActions;
+  isRecording: boolean;
 }
 
-export function TripHeading({ trip, today, onActivate }: TripHeadingProps): ReactElement {
+export function TripHeading({ trip, today, actions, isRecording }: TripHeadingProps): ReactElement {
   const { locale } = useServices();
   const expectedReturn = formatExpectedReturn(trip, locale.uses24HourClock());
+  const suggestedActions = listSuggestedActions(trip, today);
   return (
     <Column gap={8}>
       <Tag {...STATUS_TAGS[trip.status]} />
@@ -49,23 +50,20 @@ export function TripHeading({ trip, today, onActivate }: TripHeadingProps): Reac
         ) : null}
       </Column>
       {trip.notes ? <Text selectable>{trip.notes}</Text> : null}
-      {trip.status === 'planned' && (
+      {suggestedActions.length > 0 && (
         <Row isWrapping style={styles.actions}>
-          <Button
-            label="Make active"
-            icon={Route}
-            isCompact
-            onPress={onActivate}
-            style={styles.action}
-          />
-          <Button
-            label="Share trip plan"
-            icon={Share}
-            variant="secondary"
-            isCompact
-            onPress={() => openTripPlan(trip.id)}
-            style={styles.action}
-          />
+          {suggestedActions.map((name) => (
+            <Button
+              key={name}
+              label={actions[name].label}
+              icon={actions[name].icon}
+              variant={name === 'activate' ? 'primary' : 'secondary'}
+              isCompact
+              isDisabled={isRecording}
+              onPress={actions[name].onPress}
+              style={styles.action}
+            />
+          ))}
         </Row>
       )}
     </Column>

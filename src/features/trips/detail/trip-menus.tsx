@@ -1,16 +1,10 @@
 import Camera from 'lucide-react-native/icons/camera';
-import Flag from 'lucide-react-native/icons/flag';
 import Images from 'lucide-react-native/icons/images';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Route from 'lucide-react-native/icons/route';
-import Share from 'lucide-react-native/icons/share';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
-import { goBack } from '../../../common/screen/go-back';
 import type { Trip } from '../../../domain/trips/trip';
+import { listAvailableActions } from '../../../domain/trips/trip-actions';
 import type { PhotoCapture } from '../photos/use-photo-capture';
-import { openTripForm, openTripPlan } from '../trip-routes';
 import { ActionMenu, type MenuAction } from './action-menu';
 import type { TripActions } from './use-trip-actions';
 
@@ -21,18 +15,8 @@ interface TripOptionsMenuProps {
 }
 
 export function TripOptionsMenu({ trip, actions, onClose }: TripOptionsMenuProps): ReactElement {
-  async function deleteTrip(): Promise<void> {
-    if (await actions.delete()) goBack();
-  }
-
-  const menuActions: MenuAction[] = [
-    { label: 'Edit trip', icon: Pencil, tone: 'green', onPress: () => openTripForm(trip.id) },
-    { label: 'Share trip plan', icon: Share, tone: 'blue', onPress: () => openTripPlan(trip.id) },
-    trip.status === 'active'
-      ? { label: 'End trip', icon: Flag, tone: 'amber', onPress: actions.end }
-      : { label: 'Make active', icon: Route, tone: 'green', onPress: actions.activate },
-    { label: 'Delete trip', icon: Trash, tone: 'red', onPress: deleteTrip },
-  ];
+  const statusActions = listAvailableActions(trip).map((name) => actions[name]);
+  const menuActions = [actions.edit, ...statusActions, actions.delete];
   return <ActionMenu title="Trip options" actions={menuActions} onClose={onClose} />;
 }
 

@@ -115,7 +115,7 @@ export function NoteSheet(): ReactElement {
   return entryId ? (
     <EditNoteForm key={entryId} entryId={entryId} />
   ) : (
-    <NewNoteForm tripId={tripId} />
+    <NewNoteForm key={tripId} tripId={tripId} />
   );
 }
 

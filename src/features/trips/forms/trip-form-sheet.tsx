@@ -7,7 +7,7 @@ import { useForm } from '../../../common/forms/use-form';
 import { SheetScreen } from '../../../common/screen/sheet-screen';
 import { useDatabase } from '../../../database/database-context';
 import { useTrip } from '../../../database/trip-hooks';
-import { activateTrip, insertTrip, updateTrip } from '../../../database/trips';
+import { activateTrip, upsertTrip } from '../../../database/trips';
 import type { Trip } from '../../../domain/trips/trip';
 import {
   MAX_TRIP_NOTES_CHARACTERS,
@@ -60,8 +60,7 @@ function TripForm({ trip }: { trip?: Trip }): ReactElement {
     const needsActivation = values.shouldActivate && trip?.status !== 'active';
     if (needsActivation && !(await confirmActivation(values.title))) return 'canceled';
     await database.write(async (sql) => {
-      if (trip) await updateTrip(sql, tripId, values);
-      else await insertTrip(sql, tripId, values, Date.now());
+      await upsertTrip(sql, tripId, values, Date.now());
       if (needsActivation) await activateTrip(sql, tripId, today);
     });
     return 'saved';

@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatClockTime } from '../../../domain/time-format';
-import { PHOTOS_PER_ROW, type PhotoItem } from '../../../domain/trips/timeline';
+import {
+  getRecordedClockTime,
+  PHOTOS_PER_ROW,
+  type PhotoItem,
+} from '../../../domain/trips/timeline';
 import { useServices } from '../../../services/services-context';
 import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/layout';
@@ -21,7 +25,7 @@ function PhotoTile({ tripId, photo }: { tripId: string; photo: PhotoItem }): Rea
   const { locale } = useServices();
   const colors = useColors();
   const isMissing = useIsFileMissing(photo.filePath);
-  const label = `Photo from ${formatClockTime(photo.occurredAt, locale.uses24HourClock())}`;
+  const label = `Photo from ${formatClockTime(getRecordedClockTime(photo), locale.uses24HourClock())}`;
   return (
     <Touchable
       label={isMissing ? `${label}, File missing` : label}

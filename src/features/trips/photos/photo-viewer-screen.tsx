@@ -17,7 +17,7 @@ import { HEADER_MAX_FONT_SCALE } from '../../../common/screen/screen-header';
 import { usePhotos } from '../../../database/trip-hooks';
 import { formatClockTime } from '../../../domain/time-format';
 import { toCalendarDate } from '../../../domain/trips/calendar-date';
-import type { PhotoItem } from '../../../domain/trips/timeline';
+import { getRecordedClockTime, type PhotoItem } from '../../../domain/trips/timeline';
 import { formatDayHeading } from '../../../domain/trips/trip-text';
 import { useServices } from '../../../services/services-context';
 import { IconButton } from '../../../ui/button';
@@ -32,10 +32,11 @@ import { PhotoPager } from './photo-pager';
 
 function PhotoTime({ photo }: { photo: PhotoItem }): ReactElement {
   const { locale } = useServices();
-  const day = formatDayHeading(toCalendarDate(photo.occurredAt), useToday());
+  const clockTime = getRecordedClockTime(photo);
+  const day = formatDayHeading(toCalendarDate(clockTime), useToday());
   return (
     <Text role="heading" isStrong isCentered maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
-      {day}, {formatClockTime(photo.occurredAt, locale.uses24HourClock())}
+      {day}, {formatClockTime(clockTime, locale.uses24HourClock())}
     </Text>
   );
 }

@@ -2,11 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatClockTime } from '../../../domain/time-format';
-import type { TimelineRow } from '../../../domain/trips/timeline';
-import { formatDayHeading } from '../../../domain/trips/trip-text';
+import { getRecordedClockTime, type TimelineRow } from '../../../domain/trips/timeline';
+import type { Trip } from '../../../domain/trips/trip';
+import { formatDayHeading, formatTripDay } from '../../../domain/trips/trip-text';
 import { useServices } from '../../../services/services-context';
 import { IconTile } from '../../../ui/icon';
-import { Column } from '../../../ui/layout';
+import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useColors, useIsLargeText } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
@@ -21,7 +22,7 @@ const MARKER_SIZE = 32;
 const MIN_ROW_HEIGHT = 62;
 
 export interface TimelineContext {
-  tripId: string;
+  trip: Trip;
   today: string;
   playback: ClipPlayback;
   isRecording: boolean;
@@ -35,7 +36,7 @@ interface TimelineRowProps extends TimelineContext {
 function RowContent(props: TimelineRowProps): ReactElement {
   const { item, photos } = props.row;
   const { locale } = useServices();
-  const timeText = formatClockTime(item.occurredAt, locale.uses24HourClock());
+  const timeText = formatClockTime(getRecordedClockTime(item), locale.uses24HourClock());
   const time = (
     <Text variant="caption" color="textMuted" isTabular>
       {timeText}
@@ -72,7 +73,7 @@ function RowContent(props: TimelineRowProps): ReactElement {
       return (
         <Column gap={4}>
           {time}
-          <PhotoGridRow tripId={props.tripId} photos={photos} />
+          <PhotoGridRow tripId={props.trip.id} photos={photos} />
         </Column>
       );
     default:
@@ -85,18 +86,30 @@ function RowContent(props: TimelineRowProps): ReactElement {
   }
 }
 
+function DayHeading({ row, trip, today }: TimelineRowProps): ReactElement {
+  const tripDay = formatTripDay(trip, row.calendarDate);
+  return (
+    <Row isSpread isWrapping style={styles.dayHeading}>
+      <Text variant="heading" role="heading">
+        {formatDayHeading(row.calendarDate, today)}
+      </Text>
+      {tripDay !== null && (
+        <Text variant="caption" color="textMuted" isStrong>
+          {tripDay}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
 export const TimelineRowView = memo(function TimelineRowView(props: TimelineRowProps) {
-  const { row, today } = props;
+  const { row } = props;
   const colors = useColors();
   const isLargeText = useIsLargeText();
   const { icon, tone } = describeItem(row.item);
   return (
     <View>
-      {row.isFirstOfDay && (
-        <Text variant="heading" role="heading" style={styles.dayHeading}>
-          {formatDayHeading(row.calendarDate, today)}
-        </Text>
-      )}
+      {row.isFirstOfDay && <DayHeading {...props} />}
       <View style={styles.row}>
         {!isLargeText && (
           <View style={styles.rail}>
@@ -113,7 +126,7 @@ export const TimelineRowView = memo(function TimelineRowView(props: TimelineRowP
 });
 
 const styles = StyleSheet.create({
-  dayHeading: { marginBottom: 10 },
+  dayHeading: { marginBottom: 10, rowGap: 0 },
   row: { flexDirection: 'row', gap: 12, minHeight: MIN_ROW_HEIGHT },
   rail: { alignItems: 'center' },
   line: { flex: 1, width: 2 },

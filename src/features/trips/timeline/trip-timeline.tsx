@@ -22,21 +22,20 @@ const EMPTY_MESSAGES: Record<TripStatus, string> = {
 };
 
 interface TripTimelineProps extends TimelineContext {
-  status: TripStatus;
   header: ReactElement;
   listRef: Ref<FlatList<TimelineRow>>;
 }
 
 export function TripTimeline(props: TripTimelineProps): ReactElement {
-  const { status, header, listRef, ...context } = props;
-  const timeline = useTimeline(context.tripId);
+  const { header, listRef, ...context } = props;
+  const timeline = useTimeline(context.trip.id);
   const rows = useMemo(() => groupTimeline(timeline.data ?? []), [timeline.data]);
 
   const emptyState = (
     <EmptyState
       image={<IconTile icon={NotebookPen} tone="green" size={88} isRound />}
       title="Nothing logged yet"
-      message={EMPTY_MESSAGES[status]}
+      message={EMPTY_MESSAGES[context.trip.status]}
     />
   );
   const hasFailedAfterLoading = timeline.isError && rows.length > 0;

@@ -7,7 +7,7 @@ import {
 } from '../../../database/test-support/trip-builders';
 import { createVoiceRecorder } from './voice-recorder';
 
-async function recordFor(
+async function runRecording(
   durationMs: number,
   settings: Partial<DeviceSettings> = {},
   isConfirmed = true,
@@ -30,7 +30,7 @@ afterEach(() => {
 });
 
 test('keeps the screen awake only while recording', async () => {
-  const { device, recorder, completion } = await recordFor(1000);
+  const { device, recorder, completion } = await runRecording(1000);
   const countWhileRecording = device.getState().keepAwakeCount;
 
   recorder.stopRecording();
@@ -43,7 +43,7 @@ test.each([
   ['backgrounding', { visibility: 'background' as const }],
   ['a call', { isRecording: false }],
 ])('saves a clip that %s interrupts at 20 seconds', async (_, interruption) => {
-  const { device, completion, listDurations } = await recordFor(20_000);
+  const { device, completion, listDurations } = await runRecording(20_000);
 
   device.setState(interruption);
   await completion;
@@ -52,7 +52,7 @@ test.each([
 });
 
 test('saves the clip at the 5-minute limit', async () => {
-  const { recorder, completion, listDurations } = await recordFor(300_000);
+  const { recorder, completion, listDurations } = await runRecording(300_000);
 
   await completion;
 
@@ -61,7 +61,7 @@ test('saves the clip at the 5-minute limit', async () => {
 });
 
 test('stores the recorded levels', async () => {
-  const { disk, recorder, completion } = await recordFor(5000);
+  const { disk, recorder, completion } = await runRecording(5000);
 
   recorder.stopRecording();
   await completion;
@@ -71,7 +71,7 @@ test('stores the recorded levels', async () => {
 });
 
 test('keeps the clip for a retry when its save fails', async () => {
-  const { device, mediaStore, recorder, completion, listDurations } = await recordFor(4000);
+  const { device, mediaStore, recorder, completion, listDurations } = await runRecording(4000);
   device.setState({ storage: 'full' });
   recorder.stopRecording();
   await completion;
@@ -83,13 +83,13 @@ test('keeps the clip for a retry when its save fails', async () => {
 });
 
 test('does not record when the user keeps a signal sounding', async () => {
-  const { device } = await recordFor(0, {}, false);
+  const { device } = await runRecording(0, {}, false);
 
   expect(device.getState().isRecording).toBe(false);
 });
 
 test('does not record after a stop during the permission dialog', async () => {
-  const { device, recorder, completion, listDurations } = await recordFor(0, {
+  const { device, recorder, completion, listDurations } = await runRecording(0, {
     microphonePermission: 'requestable',
   });
 
@@ -101,7 +101,7 @@ test('does not record after a stop during the permission dialog', async () => {
 });
 
 test('reports a recorder that fails to start', async () => {
-  const { recorder } = await recordFor(0, { isAudioWorking: false });
+  const { recorder } = await runRecording(0, { isAudioWorking: false });
 
   expect(recorder.state.getState()).toMatchObject({ status: 'idle', notice: 'failed' });
 });

@@ -57,7 +57,7 @@ export function createVoiceRecorder(
   async function captureClip(): Promise<void> {
     const occurredAt = Date.now();
     const levels: number[] = [];
-    function onProgress({ durationMs, level }: RecordingProgress): void {
+    function handleProgress({ durationMs, level }: RecordingProgress): void {
       levels.push(level);
       const recentLevels = [...state.getState().recentLevels.slice(1), Math.round(level * 100)];
       state.setState({ durationMs, recentLevels });
@@ -66,7 +66,10 @@ export function createVoiceRecorder(
     state.setState({ status: 'recording', durationMs: 0, recentLevels: SILENT_LEVELS });
     haptics.playEffect('impact');
     const releaseKeepAwake = display.requestKeepAwake();
-    recording = audio.startRecording({ maxDurationSec: MAX_RECORDING_SEC, onProgress });
+    recording = audio.startRecording({
+      maxDurationSec: MAX_RECORDING_SEC,
+      onProgress: handleProgress,
+    });
     const result = await recording.result;
     releaseKeepAwake();
     recording = null;

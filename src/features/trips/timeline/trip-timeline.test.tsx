@@ -1,18 +1,22 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { Profiler } from 'react';
 
+import { createFakePhone } from '../../../../tests/support/fake-phone';
 import { advanceTime, pressControl } from '../../../../tests/support/render-app';
 import { AppProviders } from '../../../app-providers';
 import {
+  buildTrip,
   captureClip,
   capturePhoto,
   seedTrip,
   startDatabase,
 } from '../../../database/test-support/trip-builders';
+import { useDatabase } from '../../../database/database-context';
 import { listTimelinePage } from '../../../database/timeline';
+import { usePagedQuery } from '../../../database/use-paged-query';
 import { groupTimeline } from '../../../domain/trips/timeline';
-import { renderTrips } from '../test-support/render-trips';
+import { choosePhotoAction, renderTrips } from '../test-support/render-trips';
 import { createClipPlayback } from '../voice/clip-playback';
 import { TimelineRowView } from './timeline-row-view';
 
@@ -32,7 +36,7 @@ async function renderProfiledClips() {
   const rows = groupTimeline(await database.read((sql) => listTimelinePage(sql, 'trip', null)));
   const playback = createClipPlayback(services.audio);
   const context = {
-    tripId: 'trip',
+    trip: buildTrip(),
     today: '2027-01-01',
     playback,
     isRecording: false,
@@ -83,6 +87,45 @@ test('decodes a grid photo at its display size, without a disk cache', async () 
   expect(image.props).toMatchObject({ allowDownscaling: true, cachePolicy: 'memory' });
 });
 
+test('shows "File missing" for a photo and a clip without files', async () => {
+  await renderTrips({
+    async seed({ disk, mediaStore }) {
+      await mediaStore.saveMedia([capturePhoto(disk, 'photo'), captureClip(disk, 'clip')]);
+      disk.files.clear();
+    },
+  });
+  await advanceTime(1);
+
+  expect(screen.getAllByText('File missing')).toHaveLength(2);
+});
+
+test('returns to the trip after its only photo is deleted', async () => {
+  const app = await renderTrips({
+    seed: ({ disk, mediaStore }) => mediaStore.saveMedia([capturePhoto(disk, 'photo')]),
+  });
+  await pressControl(/^Photo from/);
+
+  await pressControl('Delete photo');
+  await app.closeSystemScreen(true);
+
+  expect(screen.getByText('Nothing logged yet')).toBeOnTheScreen();
+});
+
+test('opens a photo that was added after the viewer was last open', async () => {
+  const app = await renderTrips({
+    seed: ({ disk, mediaStore }) => mediaStore.saveMedia([capturePhoto(disk, 'photo')]),
+  });
+  await pressControl(/^Photo from/);
+  await pressControl('Close');
+  jest.setSystemTime(new Date(2999, 0, 1, 7, 30));
+  await choosePhotoAction('Pick from library');
+  await app.closeSystemScreen(true);
+
+  await pressControl('Photo from 07:30');
+
+  expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+});
+
 function listMountedRows() {
   return screen.UNSAFE_root.findAll((node) => node.type === TimelineRowView.type);
 }
@@ -117,9 +160,10 @@ test('mounts at most 40 rows while scrolling 5,000 entries with 1,000 photos', a
     seed: ({ database }) =>
       database.write((sql) =>
         sql.execute(`
-          INSERT INTO trip_entries (id, trip_id, kind, text, file_path, created_at)
+          INSERT INTO trip_entries
+            (id, trip_id, kind, text, file_path, created_at, utc_offset_minutes)
           WITH RECURSIVE numbers (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM numbers WHERE n < 5000)
-          SELECT n, 'trip', iif(n % 5 = 0, 'photo', 'text'), 'Note', n || '.jpg', n * 60000
+          SELECT n, 'trip', iif(n % 5 = 0, 'photo', 'text'), 'Note', n || '.jpg', n * 60000, 0
           FROM numbers`),
       ),
   });
@@ -133,4 +177,26 @@ test('mounts at most 40 rows while scrolling 5,000 entries with 1,000 photos', a
 
   expect(lastIndex).toBeGreaterThan(50);
   expect(Math.max(...mountedCounts)).toBeLessThanOrEqual(40);
+});
+
+test('loads a page whose request is overtaken by the refetch after a write', async () => {
+  const { services } = await createFakePhone();
+  jest.useFakeTimers();
+  const { result } = renderHook(
+    () => ({
+      database: useDatabase(),
+      query: usePagedQuery<number>(['numbers'], 1, async (_, previous) => [(previous ?? 0) + 1]),
+    }),
+    { wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders> },
+  );
+  await advanceTime(1);
+  await act(async () => {
+    await result.current.database.write(async () => undefined);
+    result.current.query.loadNextPage();
+  });
+
+  await advanceTime(1);
+  await advanceTime(1);
+
+  expect(result.current.query.data).toEqual([1, 2]);
 });
