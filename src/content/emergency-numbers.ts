@@ -11,6 +11,8 @@ import { parseEntries } from './parse-entries';
 /** Space-separated `service:number[?][:note]` entries, where `?` marks an unconfirmed service. */
 const ENCODED_NUMBERS: Record<string, string | undefined> = encodedNumbers;
 const ENTRY_PATTERN = /^([a-z]+):(\d{2,5})(\?)?(?::([a-z]+))?$/;
+/** One number, such as 116 117, although The Gambia lists both of its groups. */
+const EUROPEAN_HELPLINE_PATTERN = /^116 \d{3}$/;
 
 const NOTES: Record<string, string | undefined> = {
   mobile: 'Mobile phones only',
@@ -55,4 +57,13 @@ export function getRegionNumbers(regionCode: string): RegionNumbers {
     parseEntries(`emergency number of ${regionCode}`, serviceNumberSchema, entries),
     PREFERRED_NUMBERS[regionCode] ?? [],
   );
+}
+
+/** Whether `groups` are different official numbers of one region, as in "110 119". */
+export function isEmergencyNumberList(groups: readonly string[]): boolean {
+  if (new Set(groups).size < 2 || EUROPEAN_HELPLINE_PATTERN.test(groups.join(' '))) return false;
+  return Object.values(encodedNumbers).some((entries) => {
+    const numbers: string[] = entries.match(/\d+/g) ?? [];
+    return groups.every((group) => numbers.includes(group));
+  });
 }

@@ -128,3 +128,8 @@ export function parsePhoneNumber(input: string): PhoneNumberResult {
   if (fault) return { status: 'invalid', fault };
   return { status: 'valid', phoneNumber: removeSeparators(text) };
 }
+
+/** The space-separated groups of `input`, without their other separators. */
+export function splitAtSpaces(input: string): string[] {
+  return unwrapNumber(convertToAscii(input)).split(' ').map(removeSeparators).filter(Boolean);
+}

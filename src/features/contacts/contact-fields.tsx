@@ -7,14 +7,11 @@ import {
   MAX_CONTACT_NAME_CHARACTERS,
   MAX_CONTACT_NOTE_CHARACTERS,
 } from '../../domain/contact';
-import {
-  MAX_PHONE_INPUT_CHARACTERS,
-  type contactFormSchema,
-} from '../../domain/contacts/contact-form-schema';
 import { Chip } from '../../ui/chip';
 import { Field } from '../../ui/field';
 import { Row } from '../../ui/layout';
 import { TextField, type TextFieldHandle } from '../../ui/text-field';
+import { MAX_PHONE_INPUT_CHARACTERS, type contactFormSchema } from './contact-form-schema';
 import { CONTACT_TYPE_STYLES } from './contact-types';
 
 interface ContactFieldsProps {

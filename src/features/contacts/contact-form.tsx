@@ -6,10 +6,10 @@ import { useForm } from '../../common/forms/use-form';
 import { SheetScreen } from '../../common/screen/sheet-screen';
 import { useContactMutations } from '../../database/contact-hooks';
 import type { Contact } from '../../domain/contact';
-import { contactFormSchema } from '../../domain/contacts/contact-form-schema';
 import { useServices } from '../../services/services-context';
 import { Button } from '../../ui/button';
 import { ContactFields } from './contact-fields';
+import { contactFormSchema } from './contact-form-schema';
 
 interface DeleteContactButtonProps {
   contact: Contact;

@@ -1,17 +1,19 @@
 import * as v from 'valibot';
 
+import { isEmergencyNumberList } from '../../content/emergency-numbers';
 import {
   CONTACT_TYPES,
   MAX_CONTACT_NAME_CHARACTERS,
   MAX_CONTACT_NOTE_CHARACTERS,
-} from '../contact';
-import { createOptionalTextSchema } from './optional-text-schema';
+} from '../../domain/contact';
+import { createOptionalTextSchema } from '../../domain/contacts/optional-text-schema';
 import {
   MAX_PHONE_CHARACTERS,
   MIN_PHONE_DIGITS,
   parsePhoneNumber,
+  splitAtSpaces,
   type PhoneNumberFault,
-} from './phone-number';
+} from '../../domain/contacts/phone-number';
 
 /** Well above a stored number, so that a paste with extra text gets a message about that text. */
 export const MAX_PHONE_INPUT_CHARACTERS = 100;
@@ -32,6 +34,10 @@ const PHONE_FAULT_MESSAGES: Record<PhoneNumberFault, string> = {
 
 const phoneSchema = v.pipe(
   v.string(),
+  v.check(
+    (input) => !isEmergencyNumberList(splitAtSpaces(input)),
+    'These look like separate emergency numbers. Keep one, or remove the spaces if it is one number.',
+  ),
   v.rawTransform(({ dataset, addIssue, NEVER }) => {
     const result = parsePhoneNumber(dataset.value);
     if (result.status === 'valid') return result.phoneNumber;

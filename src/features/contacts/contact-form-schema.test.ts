@@ -34,3 +34,19 @@ test('names the extension as the cause of a phone error', () => {
     expect.stringContaining('extension'),
   ]);
 });
+
+test.each(['110 119', '999 112', '15 17 18', '110 - 119', '１１０　１１９', 'Tel. 112 1414'])(
+  'rejects %j as separate emergency numbers',
+  (phone) => {
+    expect(listMessages({ phone })).toEqual([
+      expect.stringContaining('separate emergency numbers'),
+    ]);
+  },
+);
+
+test.each(['116 117', '116 123', '118 118', '13 11 14', '132 500', '+33 15 17 18', '110119'])(
+  'accepts %j as one number',
+  (phone) => {
+    expect(listMessages({ phone })).toEqual([]);
+  },
+);
