@@ -35,3 +35,15 @@ export function listRegions(): Region[] {
 export function getTimeZoneRegionCode(timeZone: string | null): string | null {
   return timeZone === null ? null : (getTimezone(timeZone)?.countries[0] ?? null);
 }
+
+/**
+ * `candidateCode` when it has no time zone of its own and uses that of `timeZoneRegionCode`;
+ * otherwise `timeZoneRegionCode`.
+ */
+export function resolveSharedTimeZone(
+  timeZoneRegionCode: string | null,
+  candidateCode: string | null,
+): string | null {
+  // Kosovo is the only such region with emergency numbers. Its phones report Europe/Belgrade.
+  return timeZoneRegionCode === 'RS' && candidateCode === 'XK' ? candidateCode : timeZoneRegionCode;
+}

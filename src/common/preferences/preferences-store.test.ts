@@ -136,6 +136,9 @@ describe('the current region', () => {
   test.each([
     ['the time zone over the region setting', 'Europe/Oslo', 'GB', 'NO'],
     ['the first country of a shared time zone', 'Europe/Berlin', 'NO', 'DE'],
+    ['the region setting of a country without its own time zone', 'Europe/Belgrade', 'XK', 'XK'],
+    ['Serbia for a visitor from a country with its own time zone', 'Europe/Belgrade', 'HR', 'RS'],
+    ['the destination of a traveler from Kosovo', 'Europe/Berlin', 'XK', 'DE'],
     ["the time zone's country even without numbers", 'Asia/Vientiane', 'GB', 'LA'],
     ['the region setting when the time zone has no country', 'UTC', 'GB', 'GB'],
     ['unknown without either', null, null, null],
@@ -178,4 +181,13 @@ describe('after France is chosen in London', () => {
 
     expect(selectOfferedRegionCode(store.getState())).toBe(expectedCode);
   });
+});
+
+test('offers no switch to Serbia on arrival in Kosovo, which shares its time zone', async () => {
+  const { phone, store } = await startPhone({ timeZone: 'Europe/London' });
+  await store.chooseRegion('XK');
+
+  await changeTimeZone(phone, store, 'Europe/Belgrade');
+
+  expect(selectOfferedRegionCode(store.getState())).toBeNull();
 });

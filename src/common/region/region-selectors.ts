@@ -1,8 +1,10 @@
+import { resolveSharedTimeZone } from '../../content/regions';
 import type { PreferencesState } from '../preferences/preferences-store';
 
 /** The time zone follows a traveler; the device's region setting usually stays at home. */
 export function selectDetectedRegionCode(state: PreferencesState): string | null {
-  return state.timeZoneRegionCode ?? state.deviceRegionCode;
+  const { timeZoneRegionCode, deviceRegionCode } = state;
+  return resolveSharedTimeZone(timeZoneRegionCode, deviceRegionCode) ?? deviceRegionCode;
 }
 
 export function selectCurrentRegionCode(state: PreferencesState): string | null {
@@ -16,8 +18,8 @@ export function selectIsRegionChosen(state: PreferencesState): boolean {
 /** The region that the time zone has moved to since the user chose another one. */
 export function selectOfferedRegionCode(state: PreferencesState): string | null {
   const { chosenRegionCode, declinedRegionCode, timeZoneRegionCode } = state;
-  if (chosenRegionCode === null) return null;
-  const isSettled =
-    timeZoneRegionCode === chosenRegionCode || timeZoneRegionCode === declinedRegionCode;
-  return isSettled ? null : timeZoneRegionCode;
+  if (chosenRegionCode === null || timeZoneRegionCode === null) return null;
+  if (timeZoneRegionCode === declinedRegionCode) return null;
+  if (resolveSharedTimeZone(timeZoneRegionCode, chosenRegionCode) === chosenRegionCode) return null;
+  return selectDetectedRegionCode(state);
 }
