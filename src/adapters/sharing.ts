@@ -13,6 +13,7 @@ export function createSharingService(): SharingService {
         await Share.share({ message: text });
         return 'opened';
       } catch (error) {
+        // iOS also rejects after the sheet has opened, when the selected app reports an error.
         logFailure('Share.share', error);
         return 'failed';
       }
@@ -27,8 +28,9 @@ export function createSharingService(): SharingService {
         await sendSMSAsync([phoneNumber], text);
         return 'opened';
       } catch (error) {
+        // Android rejects without a default SMS app; iOS after its composer fails to send.
         logFailure('sendSMSAsync', error);
-        return 'unavailable';
+        return 'failed';
       } finally {
         isComposerOpen = false;
       }

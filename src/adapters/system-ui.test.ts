@@ -130,10 +130,10 @@ describe('sharing', () => {
     expect(await createSharingService().composeSms('112', 'Help')).toBe('unavailable');
   });
 
-  test('reports a missing SMS app', async () => {
-    jest.mocked(sendSMSAsync).mockRejectedValue(createNativeError('ERR_MISSING_SMS_APP'));
+  test('reports a rejection by the composer as failed, because a retry can succeed', async () => {
+    jest.mocked(sendSMSAsync).mockRejectedValue(createNativeError('ERR_SENDING'));
 
-    expect(await createSharingService().composeSms('112', 'Help')).toBe('unavailable');
+    expect(await createSharingService().composeSms('112', 'Help')).toBe('failed');
   });
 
   test('opens one composer at a time on iOS', async () => {

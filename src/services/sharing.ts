@@ -4,6 +4,6 @@
  */
 export interface SharingService {
   shareText(text: string): Promise<'opened' | 'failed'>;
-  /** Opens the SMS composer prefilled. */
-  composeSms(phoneNumber: string, text: string): Promise<'opened' | 'unavailable'>;
+  /** Opens the SMS composer prefilled. On iOS, `failed` can also follow the user's attempt to send. */
+  composeSms(phoneNumber: string, text: string): Promise<'opened' | 'unavailable' | 'failed'>;
 }

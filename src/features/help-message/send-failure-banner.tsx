@@ -7,8 +7,12 @@ import type { SendFailure } from './use-send-actions';
 
 const FAILURE_TEXTS: Record<SendFailure, { title: string; message: string }> = {
   shareFailed: {
-    title: 'Sharing did not open',
+    title: 'The message was not shared',
     message: 'Try again, or copy the message into another app.',
+  },
+  smsFailed: {
+    title: 'The text was not sent',
+    message: 'Try again, or tap Send to use another app.',
   },
   smsUnavailable: {
     title: 'Texting is not available',

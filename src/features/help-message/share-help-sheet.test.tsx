@@ -56,7 +56,7 @@ describe('sending', () => {
 
     await pressControl('Send');
 
-    expect(screen.getByText('Sharing did not open')).toBeOnTheScreen();
+    expect(screen.getByText('The message was not shared')).toBeOnTheScreen();
   });
 
   test('copies the message with the selected options and the low battery', async () => {
@@ -79,6 +79,16 @@ describe('sending', () => {
     await pressControl(/^Text Insurer/);
 
     expect(app.device.getState().systemScreen).toMatchObject({ kind: 'sms', phoneNumber: '4001' });
+  });
+
+  test('invites a retry after a text fails', async () => {
+    const phone = await createPreparedPhone({}, [HOME]);
+    phone.services.sharing.composeSms = async () => 'failed';
+    await renderApp({ url, phone });
+
+    await pressControl('Text Home');
+
+    expect(screen.getByText('The text was not sent')).toBeOnTheScreen();
   });
 
   test('reports a device that cannot text', async () => {

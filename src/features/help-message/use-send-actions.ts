@@ -6,7 +6,7 @@ import { containsCoordinates } from '../../domain/help-message/message-edit';
 import { useServices } from '../../services/services-context';
 import type { HelpDraft } from './use-help-draft';
 
-export type SendFailure = 'shareFailed' | 'smsUnavailable';
+export type SendFailure = 'shareFailed' | 'smsFailed' | 'smsUnavailable';
 
 interface SendActions {
   failure: SendFailure | null;
@@ -48,7 +48,8 @@ export function useSendActions(draft: HelpDraft): SendActions {
       const text = await prepareText();
       if (text === null) return;
       haptics.playEffect('impact');
-      if ((await sharing.composeSms(phone, text)) === 'unavailable') setFailure('smsUnavailable');
+      const result = await sharing.composeSms(phone, text);
+      if (result !== 'opened') setFailure(result === 'failed' ? 'smsFailed' : 'smsUnavailable');
     },
     async copyMessage() {
       const text = await prepareText();
