@@ -2,7 +2,7 @@ import { captureState } from './capture-state';
 
 const url = '/share-help';
 const granted = { locationPermission: 'granted' } as const;
-const EDITED_TEXT = 'EMERGENCY: I need help. Fell below the east ridge, cannot walk.';
+const EDITED_TEXT = 'Fell below the east ridge, cannot walk.';
 
 captureState('help-first-use', { url });
 captureState('help-denied', { url, settings: { locationPermission: 'blocked' } });

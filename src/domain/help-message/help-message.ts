@@ -13,15 +13,18 @@ const PLACEHOLDER_PATTERN = /\{name\} needs|\{[^{}]+\}/g;
 const FINAL_PUNCTUATION_PATTERN = /[.!?。！？]$/;
 
 export type Situation = (typeof SITUATIONS)[number];
-export type HelpSubject = 'self' | 'companion';
 
-export interface HelpMessageInput {
+/** What the user selects on the sheet. */
+export interface HelpOptions {
+  subject: 'self' | 'companion';
+  situations: readonly Situation[];
+}
+
+export interface HelpMessageInput extends HelpOptions {
   template: string;
   displayName: string | null;
   medicalNotes: string | null;
   tripTitle: string | null;
-  subject: HelpSubject;
-  situations: readonly Situation[];
   fix: PositionFix | null;
   batteryPercent: number | null;
   now: number;
@@ -44,7 +47,7 @@ function renderSentence(sentence: string, values: Record<string, string>): strin
   return hasOwnPunctuation ? text.slice(0, -1) : text;
 }
 
-function renderMessage(input: HelpMessageInput, notes: string): string {
+function renderSentences(input: HelpMessageInput, notes: string): string[] {
   const { fix, now, situations, batteryPercent } = input;
   const values = {
     // The verb belongs to the placeholder, because it agrees with the subject.
@@ -53,29 +56,37 @@ function renderMessage(input: HelpMessageInput, notes: string): string {
     '{local time}': formatMessageTime(now),
     '{medicalNotes}': notes,
   };
-  const [firstSentence, ...otherSentences] = input.template
+  const [firstSentence = '', ...otherSentences] = input.template
     .split(/(?<=\.) /)
     .map((sentence) => renderSentence(sentence, values));
   const isBatteryLow = batteryPercent !== null && batteryPercent <= LOW_BATTERY_PERCENT;
   return [
     firstSentence,
-    fix && formatLocationSentence(fix, now),
-    situations.length > 0 && `Situation: ${situations.join(', ')}.`,
-    isBatteryLow && `Phone battery: ${batteryPercent}%.`,
+    fix ? formatLocationSentence(fix, now) : '',
+    situations.length > 0 ? `Situation: ${situations.join(', ')}.` : '',
+    isBatteryLow ? `Phone battery: ${batteryPercent}%.` : '',
     ...otherSentences,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  ];
+}
+
+function joinSentences(sentences: readonly string[]): string {
+  return sentences.filter(Boolean).join(' ');
+}
+
+/** An omitted sentence is `''`, so that an index means the same sentence for any options. */
+export function buildHelpSentences(input: HelpMessageInput): string[] {
+  // Rescuers could apply the owner's medical notes to the wrong person.
+  const notes = input.subject === 'self' ? (input.medicalNotes?.trim() ?? '') : '';
+  const sentences = renderSentences(input, notes);
+  if (countCharacters(joinSentences(sentences)) <= MAX_MESSAGE_CHARACTERS) return sentences;
+
+  const usedCount = countCharacters(joinSentences(renderSentences(input, ELLIPSIS)));
+  const availableCount = Math.max(0, MAX_MESSAGE_CHARACTERS - usedCount);
+  const shortenedNotes = splitCharacters(notes).slice(0, availableCount).join('');
+  return renderSentences(input, shortenedNotes.trimEnd() + ELLIPSIS);
 }
 
 /** Renders `input.template`. Only the notes are shortened to meet `MAX_MESSAGE_CHARACTERS`. */
 export function buildHelpMessage(input: HelpMessageInput): string {
-  // Rescuers could apply the owner's medical notes to the wrong person.
-  const notes = input.subject === 'self' ? (input.medicalNotes?.trim() ?? '') : '';
-  const message = renderMessage(input, notes);
-  if (countCharacters(message) <= MAX_MESSAGE_CHARACTERS) return message;
-
-  const availableCount = MAX_MESSAGE_CHARACTERS - countCharacters(renderMessage(input, ELLIPSIS));
-  const shortenedNotes = splitCharacters(notes).slice(0, Math.max(0, availableCount)).join('');
-  return renderMessage(input, shortenedNotes.trimEnd() + ELLIPSIS);
+  return joinSentences(buildHelpSentences(input));
 }

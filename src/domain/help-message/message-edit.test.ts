@@ -1,5 +1,8 @@
+import { buildHelpMessage, type HelpMessageInput, type HelpOptions } from './help-message';
 import { formatLocationSentence } from './location-sentence';
 import {
+  applyOptions,
+  containsMedicalNotes,
   insertLocation,
   isContentOutdated,
   isLocationOutdated,
@@ -73,4 +76,48 @@ test.each([
   [{ subject: 'companion' as const }, true],
 ])('decides whether the change %p outdates the content', (overrides, expected) => {
   expect(isContentOutdated(buildEdit('Help'), buildInput(overrides))).toBe(expected);
+});
+
+describe('applyOptions', () => {
+  const SOURCE = buildInput({ displayName: '$& Li', medicalNotes: 'Asthma', fix: buildFix() });
+  const NO_OPTIONS: HelpOptions = { subject: 'self', situations: [] };
+  const ALL_OPTIONS: HelpOptions = { subject: 'companion', situations: ['Injured', 'Lost'] };
+
+  function buildExtendedEdit(source: HelpMessageInput) {
+    return { text: `${buildHelpMessage(source)} Broken leg.`, source };
+  }
+
+  test.each([
+    [NO_OPTIONS, ALL_OPTIONS],
+    [ALL_OPTIONS, NO_OPTIONS],
+    [ALL_OPTIONS, { ...ALL_OPTIONS, situations: ['Lost'] as const }],
+  ])("changes %j to %j and keeps the user's words", (oldOptions, newOptions) => {
+    const edit = applyOptions(buildExtendedEdit({ ...SOURCE, ...oldOptions }), newOptions);
+
+    expect(edit).toEqual(buildExtendedEdit({ ...SOURCE, ...newOptions }));
+  });
+
+  test('refuses to change a sentence that the user has reworded', () => {
+    const text = buildHelpMessage(SOURCE).replace('Asthma', 'Asthma, inhaler lost');
+
+    expect(applyOptions({ text, source: SOURCE }, ALL_OPTIONS)).toBeNull();
+  });
+
+  test('refuses to add a sentence to a rewritten message', () => {
+    expect(applyOptions(buildEdit('Help'), { subject: 'self', situations: ['Lost'] })).toBeNull();
+  });
+
+  test('refuses a change that exceeds the length limit', () => {
+    const edit = buildEdit('EMERGENCY: I need help.'.padEnd(1000, 'a'));
+
+    expect(applyOptions(edit, ALL_OPTIONS)).toBeNull();
+  });
+});
+
+test('recognizes medical notes that the message has shortened', () => {
+  const medicalNotes = 'Asthma. '.repeat(125);
+
+  expect(containsMedicalNotes(buildHelpMessage(buildInput({ medicalNotes })), medicalNotes)).toBe(
+    true,
+  );
 });

@@ -1,7 +1,13 @@
 // Once the user has typed, the text changes only on a tap that names the change.
 import type { PositionFix } from '../position';
 import { exceedsCharacterLimit } from '../text-length';
-import { buildHelpMessage, MAX_MESSAGE_CHARACTERS, type HelpMessageInput } from './help-message';
+import {
+  buildHelpMessage,
+  buildHelpSentences,
+  MAX_MESSAGE_CHARACTERS,
+  type HelpMessageInput,
+  type HelpOptions,
+} from './help-message';
 import { formatLocationSentence, LOCATION_SENTENCE_PATTERN } from './location-sentence';
 
 /** About 50 m of latitude: more than the jitter of a stationary GPS receiver. */
@@ -9,10 +15,12 @@ const MOVEMENT_THRESHOLD_DEGREES = 0.0005;
 const COORDINATE_PATTERN = /\d\.\d{3,}°? ?[NSEW]\b/;
 /** A period in a name, as in "Dr. Li", does not end the first sentence. */
 const FIRST_SENTENCE_PATTERN = /^EMERGENCY: .{0,100}?needs? help\./;
+/** The message can hold shortened notes, so only their start is compared. */
+const NOTES_PREFIX_LENGTH = 20;
 
 export interface MessageEdit {
   text: string;
-  /** The input of the message that the user edited, with the fix that was last put into it. */
+  /** The input of the message that the user edited, with the fix and options last put into it. */
   source: HelpMessageInput;
 }
 
@@ -41,6 +49,47 @@ export function insertLocation(
     .join(' ');
   if (exceedsCharacterLimit(text, MAX_MESSAGE_CHARACTERS)) return null;
   return { text, source: { ...edit.source, fix } };
+}
+
+/** Returns `null` when `text` lacks `oldSentence`. An empty `newSentence` removes it. */
+function replaceSentence(text: string, oldSentence: string, newSentence: string): string | null {
+  const index = text.indexOf(oldSentence);
+  if (index === -1) return null;
+  const textAfter = text.slice(index + oldSentence.length);
+  return text.slice(0, index) + newSentence + (newSentence ? textAfter : textAfter.trimStart());
+}
+
+/** Inserts `sentence` after the last of `precedingSentences` that `text` has, or returns `null`. */
+function insertSentence(
+  text: string,
+  sentence: string,
+  precedingSentences: string[],
+): string | null {
+  const anchor = precedingSentences.findLast((other) => other !== '' && text.includes(other));
+  return anchor ? replaceSentence(text, anchor, `${anchor} ${sentence}`) : null;
+}
+
+/**
+ * Rewrites only the sentences that `options` changes. Returns `null` when the user has reworded one
+ * of them, or when the text would be too long.
+ */
+export function applyOptions(edit: MessageEdit, options: HelpOptions): MessageEdit | null {
+  const source = { ...edit.source, ...options };
+  const newSentences = buildHelpSentences(source);
+  let text: string | null = edit.text;
+  for (const [index, oldSentence] of buildHelpSentences(edit.source).entries()) {
+    const newSentence = newSentences[index] ?? '';
+    if (newSentence === oldSentence) continue;
+    text = oldSentence
+      ? replaceSentence(text, oldSentence, newSentence)
+      : insertSentence(text, newSentence, newSentences.slice(0, index));
+    if (text === null) return null;
+  }
+  return exceedsCharacterLimit(text, MAX_MESSAGE_CHARACTERS) ? null : { text, source };
+}
+
+export function containsMedicalNotes(text: string, medicalNotes: string | null): boolean {
+  return medicalNotes !== null && text.includes(medicalNotes.slice(0, NOTES_PREFIX_LENGTH));
 }
 
 /** Whether the text has no position, or one that is clearly worse than `fix`. */

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 
-import { isContentOutdated } from '../../domain/help-message/message-edit';
+import { containsMedicalNotes, isContentOutdated } from '../../domain/help-message/message-edit';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import type { HelpDraft } from './use-help-draft';
@@ -9,11 +9,7 @@ import type { HelpDraft } from './use-help-draft';
 function getRebuildReason({ edit, input }: HelpDraft): string | null {
   if (!edit) return null;
   if (edit.text.trim() === '') return 'The message is empty';
-  if (
-    input.subject === 'companion' &&
-    input.medicalNotes &&
-    edit.text.includes(input.medicalNotes)
-  ) {
+  if (input.subject === 'companion' && containsMedicalNotes(edit.text, input.medicalNotes)) {
     return 'Your own medical notes are still in the message';
   }
   return isContentOutdated(edit, input) ? 'Your message lacks the latest details' : null;

@@ -163,20 +163,28 @@ describe('edits', () => {
     expect(screen.getByRole('button', { name: 'Rebuild message' })).toBeOnTheScreen();
   });
 
-  test('are replaced after an option tap only by "Rebuild message"', async () => {
+  test('receive a selected situation', async () => {
     await renderApp({ url });
     await enterText('Message', EDITED_TEXT);
 
     await pressControl('Lost', 'checkbox');
-    expect(getMessage()).toBe(EDITED_TEXT);
+
+    expect(getMessage()).toBe('EMERGENCY: I need help. Situation: Lost. Broken leg.');
+  });
+
+  test('that leave no position for an option are replaced by "Rebuild message"', async () => {
+    await renderApp({ url });
+    await enterText('Message', 'Broken leg.');
+    await pressControl('Lost', 'checkbox');
+
     await pressControl('Rebuild message');
 
     expect(getMessage()).toContain('Situation: Lost.');
   });
 
-  test("warn about the owner's medical notes when a companion needs help", async () => {
+  test("warn about the owner's reworded notes when a companion needs help", async () => {
     await renderApp({ url, phone: await createPreparedPhone() });
-    await enterText('Message', `${getMessage()} Broken leg.`);
+    await enterText('Message', getMessage().replace('penicillin', 'penicillin and nuts'));
 
     await pressControl('Someone with me', 'radio');
 

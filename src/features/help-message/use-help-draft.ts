@@ -7,10 +7,11 @@ import { useActiveTrip } from '../../database/trip-hooks';
 import {
   buildHelpMessage,
   type HelpMessageInput,
-  type HelpSubject,
+  type HelpOptions,
   type Situation,
 } from '../../domain/help-message/help-message';
 import {
+  applyOptions,
   insertLocation,
   removeLocation,
   type MessageEdit,
@@ -26,7 +27,7 @@ export interface HelpDraft {
   isLocationOn: boolean;
   /** The last insertion of the location exceeded the length limit. */
   isInsertionRefused: boolean;
-  setSubject(subject: HelpSubject): void;
+  setSubject(subject: HelpOptions['subject']): void;
   toggleSituation(situation: Situation): void;
   switchLocation(isOn: boolean): void;
   editText(text: string): void;
@@ -54,16 +55,14 @@ function useStoredDetails(): StoredDetails {
 }
 
 export function useHelpDraft(): HelpDraft {
-  const [subject, setSubject] = useState<HelpSubject>('self');
-  const [situations, setSituations] = useState<Situation[]>([]);
+  const [options, setOptions] = useState<HelpOptions>({ subject: 'self', situations: [] });
   const [isLocationOn, setIsLocationOn] = useState(true);
   const [edit, setEdit] = useState<MessageEdit | null>(null);
   const [isInsertionRefused, setIsInsertionRefused] = useState(false);
   const location = useLocation(isLocationOn);
   const input: HelpMessageInput = {
     ...useStoredDetails(),
-    subject,
-    situations,
+    ...options,
     fix: isLocationOn ? location.fix : null,
     batteryPercent: useBatteryLevel(),
     now: location.now,
@@ -72,6 +71,12 @@ export function useHelpDraft(): HelpDraft {
   function updateEdit(nextEdit: MessageEdit | null): void {
     setEdit(nextEdit);
     setIsInsertionRefused(false);
+  }
+
+  function updateOptions(changes: Partial<HelpOptions>): void {
+    const nextOptions = { ...options, ...changes };
+    setOptions(nextOptions);
+    if (edit) updateEdit(applyOptions(edit, nextOptions) ?? edit);
   }
 
   function insertCurrentLocation(): void {
@@ -88,10 +93,13 @@ export function useHelpDraft(): HelpDraft {
     location,
     isLocationOn,
     isInsertionRefused,
-    setSubject,
+    setSubject: (subject) => updateOptions({ subject }),
     toggleSituation(situation) {
+      const { situations } = options;
       const others = situations.filter((selected) => selected !== situation);
-      setSituations(situations.includes(situation) ? others : [...others, situation]);
+      updateOptions({
+        situations: situations.includes(situation) ? others : [...others, situation],
+      });
     },
     switchLocation(isOn) {
       setIsLocationOn(isOn);
