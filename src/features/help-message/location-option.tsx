@@ -64,7 +64,7 @@ function LocationOffer({ draft }: { draft: HelpDraft }): ReactElement {
 
 /** The tap that requests the permission, and then the switch that removes the position. */
 export function LocationOption({ draft }: { draft: HelpDraft }): ReactElement {
-  const { status, notice, runAction } = draft.location;
+  const { status, notice, isApproximate, runAction } = draft.location;
   if (status === 'requestable' || status === 'blocked') {
     const isBlocked = status === 'blocked';
     return (
@@ -94,6 +94,11 @@ export function LocationOption({ draft }: { draft: HelpDraft }): ReactElement {
         isOn={draft.isLocationOn}
         onChange={draft.switchLocation}
       />
+      {draft.isLocationOn && isApproximate && (
+        <Column style={styles.offer}>
+          <Button label="Use precise location" variant="tonal" isCompact onPress={runAction} />
+        </Column>
+      )}
       {edit && input.fix && isLocationOutdated(edit, input.fix) && <LocationOffer draft={draft} />}
     </Card>
   );

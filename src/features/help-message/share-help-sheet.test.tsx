@@ -71,16 +71,6 @@ describe('sending', () => {
     );
   });
 
-  test('texts the chosen contact, with Family listed first', async () => {
-    const app = await renderApp({ url, phone: await createPreparedPhone({}, [INSURER, HOME]) });
-
-    await pressControl('Text a contact');
-    expect(screen.getAllByRole('button', { name: /^Text / })[0]).toHaveAccessibleName(/Home/);
-    await pressControl(/^Text Insurer/);
-
-    expect(app.device.getState().systemScreen).toMatchObject({ kind: 'sms', phoneNumber: '4001' });
-  });
-
   test('invites a retry after a text fails', async () => {
     const phone = await createPreparedPhone({}, [HOME]);
     phone.services.sharing.composeSms = async () => 'failed';
@@ -100,7 +90,47 @@ describe('sending', () => {
   });
 });
 
+describe('the contact picker', () => {
+  async function renderPicker() {
+    const app = await renderApp({ url, phone: await createPreparedPhone({}, [INSURER, HOME]) });
+    await enterText('Message', EDITED_TEXT);
+    await pressControl('Text a contact');
+    return app;
+  }
+
+  test('lists Family first', async () => {
+    await renderPicker();
+
+    expect(screen.getAllByRole('button', { name: /^Text / })[0]).toHaveAccessibleName(/Home/);
+  });
+
+  test('texts the chosen contact', async () => {
+    const app = await renderPicker();
+
+    await pressControl(/^Text Insurer/);
+
+    expect(app.device.getState().systemScreen).toMatchObject({ kind: 'sms', phoneNumber: '4001' });
+  });
+
+  test('returns to the message when it is closed', async () => {
+    await renderPicker();
+
+    await pressControl('Close');
+
+    expect(getMessage()).toBe(EDITED_TEXT);
+  });
+});
+
 describe('location switch', () => {
+  test('offers the precise position under an approximate permission', async () => {
+    const app = await renderApp({ url, settings: { locationPermission: 'approximate' } });
+    const requestPermission = jest.spyOn(app.services.permissions, 'requestPermission');
+
+    await pressControl('Use precise location');
+
+    expect(requestPermission).toHaveBeenCalledWith('location');
+  });
+
   test('keeps a late fix out of the message', async () => {
     const app = await renderApp({ url, settings: { ...granted, gps: 'searching' } });
 

@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
 
@@ -23,7 +24,9 @@ export function ShareHelpSheet(): ReactElement {
   const recipients = useContacts().data ?? [];
   const [isChoosingContact, setIsChoosingContact] = useState(false);
   const isLargeText = useIsLargeText();
-  useDiscardConfirmation(draft.edit !== null);
+  useDiscardConfirmation(draft.edit !== null && !isChoosingContact);
+  // In the picker, Close, a swipe and Android's back gesture return to the message.
+  usePreventRemove(isChoosingContact, () => setIsChoosingContact(false));
 
   if (isChoosingContact) {
     return (
