@@ -40,6 +40,11 @@ body,
   scrollbar-width: none;
 }
 
+/* A multiline field on a phone grows with its text. */
+.phone textarea {
+  field-sizing: content;
+}
+
 .preview {
   position: absolute;
   inset: 0;

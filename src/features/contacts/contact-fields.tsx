@@ -8,8 +8,8 @@ import {
   MAX_CONTACT_NOTE_CHARACTERS,
 } from '../../domain/contact';
 import { Chip } from '../../ui/chip';
+import { ChipGroup } from '../../ui/chip-group';
 import { Field } from '../../ui/field';
-import { Row } from '../../ui/layout';
 import { TextField, type TextFieldHandle } from '../../ui/text-field';
 import { MAX_PHONE_INPUT_CHARACTERS, type contactFormSchema } from './contact-form-schema';
 import { CONTACT_TYPE_STYLES } from './contact-types';
@@ -50,7 +50,7 @@ export function ContactFields({ form }: ContactFieldsProps): ReactElement {
         enterKeyHint="done"
       />
       <Field label="Type">
-        <Row isWrapping role="radiogroup" aria-label="Type">
+        <ChipGroup role="radiogroup" label="Type">
           {CONTACT_TYPES.map((type) => (
             <Chip
               key={type}
@@ -60,7 +60,7 @@ export function ContactFields({ form }: ContactFieldsProps): ReactElement {
               onPress={() => setValue('type', type)}
             />
           ))}
-        </Row>
+        </ChipGroup>
       </Field>
       <TextField
         label="Note"

@@ -1,14 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { MAX_MESSAGE_CHARACTERS } from '../../domain/help-message/help-message';
 import { TextField } from '../../ui/text-field';
 import type { HelpDraft } from './use-help-draft';
 
-const MIN_FIELD_HEIGHT = 112;
-
 /** Grows with its text, so that the user sees everything that they send. */
 export function MessageField({ draft }: { draft: HelpDraft }): ReactElement {
-  const [contentHeight, setContentHeight] = useState(0);
   return (
     <TextField
       label="Message"
@@ -20,8 +18,12 @@ export function MessageField({ draft }: { draft: HelpDraft }): ReactElement {
       multiline
       scrollEnabled={false}
       autoComplete="off"
-      onContentSizeChange={(event) => setContentHeight(event.nativeEvent.contentSize.height)}
-      style={{ minHeight: Math.max(MIN_FIELD_HEIGHT, contentHeight) }}
+      style={styles.input}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Ten lines: a typical message with a position and notes fits, so a late fix moves nothing.
+  input: { minHeight: 276 },
+});

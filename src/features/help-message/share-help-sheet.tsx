@@ -7,9 +7,9 @@ import { SheetScreen } from '../../common/screen/sheet-screen';
 import { useContacts } from '../../database/contact-hooks';
 import { Button } from '../../ui/button';
 import { useIsLargeText } from '../../ui/theme';
-import { HelpOptions } from './help-options';
 import { LocationOption } from './location-option';
 import { MessageField } from './message-field';
+import { OptionControls } from './option-controls';
 import { RebuildNotice } from './rebuild-notice';
 import { RecipientPicker } from './recipient-picker';
 import { SecondaryActions } from './secondary-actions';
@@ -66,7 +66,7 @@ export function ShareHelpSheet(): ReactElement {
   );
   return (
     <SheetScreen title="Share help" footer={footer}>
-      <HelpOptions draft={draft} />
+      <OptionControls draft={draft} />
       <LocationOption draft={draft} />
       <RebuildNotice draft={draft} />
       <MessageField draft={draft} />
