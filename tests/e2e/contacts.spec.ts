@@ -31,3 +31,12 @@ test('copies the number on a device that cannot call', async ({ preview }) => {
 
   expect((await preview.getDeviceState()).clipboardText).toBe('120');
 });
+
+test('shows the best match of a search in a scrolled country list', async ({ preview }) => {
+  await preview.open({ url: '/region' });
+  await preview.getControl('Argentina').evaluate((element) => element.scrollIntoView());
+
+  await preview.enterText('Find a country', 's');
+
+  await expect(preview.getControl('Saint Barthélemy')).toBeInViewport();
+});

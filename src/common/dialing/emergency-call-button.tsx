@@ -15,6 +15,9 @@ import { useCurrentRegion, useOfferedRegion } from '../region/use-region';
 import { useStores } from '../stores-context';
 import { useDial } from './use-dial';
 
+/** As in the kit's buttons. */
+const MAX_FONT_SCALE = 1.5;
+
 function getEmergencyCall(region: Region | null): { number: string; label: string } {
   const number = region && getRegionNumbers(region.code).medicalNumber;
   if (region && number) return { number, label: `Call ${number} (${region.name})` };
@@ -42,11 +45,11 @@ export function EmergencyCallButton({ caption }: EmergencyCallButtonProps): Reac
       >
         <Icon icon={Phone} color="onDanger" size={22} />
         <Column style={styles.labels}>
-          <Text variant="step" color="onDanger" isStrong>
+          <Text variant="step" color="onDanger" isStrong maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {label}
           </Text>
           {caption ? (
-            <Text variant="caption" color="onDanger">
+            <Text variant="caption" color="onDanger" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {caption}
             </Text>
           ) : null}

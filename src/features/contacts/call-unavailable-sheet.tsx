@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { failedCallStore } from '../../common/dialing/failed-call-store';
 import { NotFoundScreen } from '../../common/screen/not-found-screen';
 import { SheetScreen } from '../../common/screen/sheet-screen';
-import { useServices } from '../../services/services-context';
+import { useCopyText } from '../../common/use-copy-text';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
@@ -18,22 +18,17 @@ import { useIsLargeText } from '../../ui/theme';
 const MAX_DISPLAY_NUMBER_LENGTH = 6;
 
 export function CallUnavailableSheet(): ReactElement {
-  const { clipboard, toasts } = useServices();
+  const copyText = useCopyText();
   const isLargeText = useIsLargeText();
   const failedCall = useStore(failedCallStore, (state) => state.failedCall);
   useEffect(() => () => failedCallStore.setState({ failedCall: null }), []);
   if (!failedCall) return <NotFoundScreen />;
   const { phoneNumber, recipient } = failedCall;
 
-  async function copyNumber(): Promise<void> {
-    const result = await clipboard.copyText(phoneNumber);
-    toasts.showToast(result === 'copied' ? 'Number copied' : 'Could not copy');
-  }
-
   return (
     <SheetScreen
       title="Call"
-      footer={<Button label="Copy number" icon={Copy} onPress={copyNumber} />}
+      footer={<Button label="Copy number" icon={Copy} onPress={() => copyText(phoneNumber)} />}
     >
       <EmptyState
         image={!isLargeText && <IconTile icon={PhoneOff} tone="amber" size={88} isRound />}

@@ -1,17 +1,32 @@
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useDial } from '../../common/dialing/use-dial';
 import type { Contact } from '../../domain/contact';
 import { IconButton } from '../../ui/button';
 import { IconTile } from '../../ui/icon';
+import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list';
 import { Text } from '../../ui/text';
 import { CONTACT_TYPE_STYLES } from './contact-types';
 
 /** Keeps an international number on one line of a 320-point screen. */
-const NUMBER_MAX_FONT_SCALE = 1.6;
+const DETAIL_MAX_FONT_SCALE = 1.6;
+
+function Detail({ text }: { text: string }): ReactElement {
+  return (
+    <Text
+      variant="caption"
+      color="textMuted"
+      numberOfLines={3}
+      maxFontSizeMultiplier={DETAIL_MAX_FONT_SCALE}
+    >
+      {text}
+    </Text>
+  );
+}
 
 export function ContactRow({ contact }: { contact: Contact }): ReactElement {
   const dial = useDial();
@@ -32,14 +47,15 @@ export function ContactRow({ contact }: { contact: Contact }): ReactElement {
       }
       onPress={() => dial(contact.phone, contact.name)}
     >
-      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={NUMBER_MAX_FONT_SCALE}>
-        {`${label} · ${contact.phone}`}
-      </Text>
-      {contact.note ? (
-        <Text variant="caption" color="textMuted" numberOfLines={3}>
-          {contact.note}
-        </Text>
-      ) : null}
+      <Row gap={0} isWrapping style={styles.details}>
+        <Detail text={label} />
+        <Detail text={contact.phone} />
+      </Row>
+      {contact.note ? <Detail text={contact.note} /> : null}
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { columnGap: 8 },
+});

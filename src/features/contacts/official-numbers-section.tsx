@@ -19,6 +19,8 @@ import { OfficialNumberTile } from './official-number-tile';
 import { FallbackNumberNotice, RegionSwitchOffer } from './region-notices';
 
 const CHINA: Region = { code: 'CN', name: 'China' };
+/** Keeps the first number on the screen below a long region name. */
+const REGION_MAX_FONT_SCALE = 1.4;
 
 function RegionButton({ region }: { region: Region | null }): ReactElement {
   const name = region?.name ?? 'Choose';
@@ -29,7 +31,7 @@ function RegionButton({ region }: { region: Region | null }): ReactElement {
       style={styles.regionButton}
     >
       <Icon icon={Globe} color="primary" size={18} />
-      <Text color="primary" isStrong>
+      <Text color="primary" isStrong maxFontSizeMultiplier={REGION_MAX_FONT_SCALE}>
         {name}
       </Text>
       <Icon icon={ChevronDown} color="primary" size={18} />

@@ -49,13 +49,16 @@ const RegionRow = memo(function RegionRow(props: RegionRowProps): ReactElement {
   );
 });
 
+/** The wrapper keeps it at the top, where the keyboard does not cover it. */
 function NoMatch(): ReactElement {
   return (
-    <EmptyState
-      image={<IconTile icon={SearchX} tone="neutral" size={88} isRound />}
-      title="No country matches"
-      message="Try its name in English, or its two-letter code."
-    />
+    <View>
+      <EmptyState
+        image={<IconTile icon={SearchX} tone="neutral" size={88} isRound />}
+        title="No country matches"
+        message="Try its name in English, or its two-letter code."
+      />
+    </View>
   );
 }
 
@@ -76,6 +79,7 @@ export function RegionSheet(): ReactElement {
   const detectedCode = usePreferences(selectDetectedRegionCode);
   const [query, setQuery] = useState('');
   const isClosing = useRef(false);
+  const list = useRef<FlatList<Region>>(null);
   const regions = listVisibleRegions(query, [chosenCode, detectedCode]);
 
   const chooseRegion = useCallback(
@@ -90,12 +94,19 @@ export function RegionSheet(): ReactElement {
     [haptics, preferences],
   );
 
+  function changeQuery(text: string): void {
+    setQuery(text);
+    // The best match is first, and the list would keep its offset.
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
   return (
     <SheetScreen title="Country or region" isScrollable={false}>
       <View style={styles.search}>
-        <SearchField label="Find a country" value={query} onChangeText={setQuery} />
+        <SearchField label="Find a country" value={query} onChangeText={changeQuery} />
       </View>
       <FlatList
+        ref={list}
         data={regions}
         keyExtractor={(region) => region.code}
         contentContainerStyle={SCREEN_CONTENT_STYLE}
