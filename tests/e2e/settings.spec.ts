@@ -16,16 +16,17 @@ test('shows the notes saved in Settings on the medical card', async ({ preview }
 test('completes a task of "Before you set out"', async ({ preview }) => {
   await preview.open({ url: '/trips' });
 
-  await preview.pressControl('Add your name and medical notes');
+  await preview.pressControl(/^Add your name and medical notes/);
   await preview.enterText('Your name', 'Sample Hiker');
   await preview.pressControl('Save');
 
-  await expect(preview.getControl('Add your name and medical notes, done')).toBeVisible();
+  await expect(preview.getControl('All steps, 1 of 5 done')).toBeVisible();
 });
 
 test('returns to the SOS hub from the location task', async ({ preview }) => {
   await preview.open({ url: '/trips' });
-  await preview.pressControl('Try your location');
+  await preview.pressControl(/^All steps/);
+  await preview.pressControl(/^Try your location/);
 
   await preview.pressControl('Back');
 

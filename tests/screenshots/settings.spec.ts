@@ -25,8 +25,10 @@ captureState('settings-medical-card', {
     await saveContact(preview, { name: 'Home', phone: '+1 202 555 0142' });
   },
 });
-captureState('settings-preparation', {
+captureState('settings-preparation', { url: '/trips', scrollTo: /^They go into/ });
+captureState('settings-preparation-expanded', {
   url: '/trips',
   settings: { cameraPermission: 'granted', locationPermission: 'granted' },
-  scrollTo: 'Region',
+  arrange: (preview) => preview.pressControl(/^All steps/),
+  scrollTo: 'Choose your region',
 });

@@ -1,55 +1,82 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { IconTile } from '../../ui/icon';
+import { Icon, IconTile } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list';
 import { Text } from '../../ui/text';
+import { RADIUS, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { PreferencesErrorBanner } from '../preferences/preferences-error-banner';
 import { usePreferences } from '../preferences/use-preferences';
 import { useStores } from '../stores-context';
 import { usePreparationTasks, type PreparationTask } from './use-preparation-tasks';
 
-function TaskButton({ task }: { task: PreparationTask }): ReactElement {
-  const { title, isDone } = task;
+function TaskRow({ task }: { task: PreparationTask }): ReactElement {
+  const { title, reason, icon, href, isDone } = task;
+  return (
+    <ListRow
+      title={title}
+      subtitle={isDone ? 'Done' : reason}
+      leading={<IconTile icon={isDone ? Check : icon} tone={isDone ? 'green' : 'amber'} />}
+      // The anchor keeps the SOS hub below a screen that is opened in its stack.
+      onPress={() => router.navigate(href, { withAnchor: true })}
+    />
+  );
+}
+
+interface ProgressToggleProps {
+  tasks: PreparationTask[];
+  isExpanded: boolean;
+  onPress: () => void;
+}
+
+function ProgressToggle({ tasks, isExpanded, onPress }: ProgressToggleProps): ReactElement {
+  const colors = useColors();
+  const progress = `${tasks.filter((task) => task.isDone).length} of ${tasks.length} done`;
   return (
     <Touchable
-      label={isDone ? `${title}, done` : title}
-      // The anchor keeps the SOS hub below a screen that is opened in its stack.
-      onPress={() => router.navigate(task.href, { withAnchor: true })}
-      style={styles.task}
+      label={`All steps, ${progress}`}
+      aria-expanded={isExpanded}
+      onPress={onPress}
+      style={[styles.toggle, { borderColor: colors.border }]}
     >
-      <IconTile
-        icon={isDone ? Check : task.icon}
-        tone={isDone ? 'green' : 'amber'}
-        size={40}
-        isRound={isDone}
-      />
-      <Text variant="small" color={isDone ? 'textMuted' : 'text'}>
-        {task.shortTitle}
+      <Row isFlexible gap={4}>
+        {tasks.map(({ href, isDone }) => (
+          <View
+            key={href}
+            style={[styles.segment, { backgroundColor: isDone ? colors.primary : colors.border }]}
+          />
+        ))}
+      </Row>
+      <Text variant="caption" color="primary" isStrong isTabular>
+        {progress}
       </Text>
+      <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="primary" />
     </Touchable>
   );
 }
 
+/** Shows only the next task until it is expanded, so that the trips stay in view. */
 function Checklist(): ReactElement {
   const { preferences } = useStores();
+  const [isExpanded, setIsExpanded] = useState(false);
   const tasks = usePreparationTasks();
-  const doneCount = tasks.filter((task) => task.isDone).length;
+  const nextTask = tasks.find((task) => !task.isDone);
+  const visibleTasks = tasks.filter((task) => isExpanded || task === nextTask);
   return (
     <Card isFlush>
       <Row gap={0} style={styles.header}>
-        <Column isFlexible style={styles.titles}>
+        <Column isFlexible>
           <Text variant="heading" role="heading">
-            Before you set out
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {`${doneCount} of ${tasks.length} done`}
+            {nextTask ? 'Before you set out' : 'Phone set up'}
           </Text>
         </Column>
         <IconButton
@@ -58,11 +85,14 @@ function Checklist(): ReactElement {
           onPress={() => preferences.setPreparationDismissed(true)}
         />
       </Row>
-      <Row gap={2} isWrapping style={styles.tasks}>
-        {tasks.map((task) => (
-          <TaskButton key={task.href} task={task} />
-        ))}
-      </Row>
+      {visibleTasks.map((task) => (
+        <TaskRow key={task.href} task={task} />
+      ))}
+      <ProgressToggle
+        tasks={tasks}
+        isExpanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
     </Card>
   );
 }
@@ -79,8 +109,13 @@ export function PreparationCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'flex-start', paddingLeft: 14, paddingRight: 2, paddingTop: 2 },
-  titles: { paddingTop: 10 },
-  tasks: { padding: 6, paddingBottom: 8 },
-  task: { flexGrow: 1, alignItems: 'center', gap: 4, paddingVertical: 4 },
+  header: { paddingLeft: 12 },
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 12,
+    borderTopWidth: 1,
+  },
+  segment: { flex: 1, height: 6, borderRadius: RADIUS.pill },
 });

@@ -17,7 +17,8 @@ import { selectIsRegionChosen } from '../region/region-selectors';
 
 export interface PreparationTask {
   title: string;
-  shortTitle: string;
+  /** Why the task matters. */
+  reason: string;
   icon: IconComponent;
   href: string;
   isDone: boolean;
@@ -43,41 +44,41 @@ export function usePreparationTasks(): PreparationTask[] {
   const profile = useProfile().data;
   const hasContact = Boolean(useContacts().data?.length);
   const isRegionChosen = usePreferences(selectIsRegionChosen);
-  // The torch belongs to the camera.
+  // The torch needs the camera permission.
   const isCameraGranted = useIsPermissionGranted('camera');
   const isLocationGranted = useIsPermissionGranted('location');
   return [
     {
       title: 'Add your name and medical notes',
-      shortTitle: 'Details',
+      reason: 'They go into your help message',
       icon: IdCard,
       href: '/profile',
       isDone: profile !== undefined && hasProfileDetails(profile),
     },
     {
       title: 'Add a contact',
-      shortTitle: 'Contact',
+      reason: 'Call or text them in one tap',
       icon: UserPlus,
       href: '/contacts/new',
       isDone: hasContact,
     },
     {
       title: 'Choose your region',
-      shortTitle: 'Region',
+      reason: 'See the right emergency numbers',
       icon: Globe,
       href: '/region',
       isDone: isRegionChosen,
     },
     {
       title: 'Try the flashlight',
-      shortTitle: 'Flashlight',
+      reason: 'Allow the camera now, not in the dark',
       icon: Flashlight,
       href: '/sos',
       isDone: isCameraGranted,
     },
     {
       title: 'Try your location',
-      shortTitle: 'Location',
+      reason: 'Allow GPS now, to tell rescuers where you are',
       icon: LocateFixed,
       href: '/sos/location',
       isDone: isLocationGranted,

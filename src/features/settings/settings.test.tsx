@@ -107,13 +107,24 @@ describe('the medical card', () => {
 describe('"Before you set out"', () => {
   const url = '/trips';
 
-  test('marks a task as done on return from it', async () => {
+  test('moves on to the next task once one is done', async () => {
     await renderApp({ url });
 
-    await pressControl('Choose your region');
+    await pressControl(/^Add your name and medical notes/);
+    await enterText('Your name', 'Hiker');
+    await pressControl('Save');
+
+    expect(screen.getByText('Call or text them in one tap')).toBeOnTheScreen();
+  });
+
+  test('marks a task as done on return from it', async () => {
+    await renderApp({ url });
+    await pressControl('All steps, 0 of 5 done');
+
+    await pressControl(/^Choose your region/);
     await pressControl('Albania');
 
-    expect(screen.getByRole('button', { name: 'Choose your region, done' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Choose your region, Done' })).toBeOnTheScreen();
   });
 
   test('notices a permission granted in the system settings', async () => {
@@ -122,7 +133,7 @@ describe('"Before you set out"', () => {
     await app.setDeviceState({ visibility: 'background' });
     await app.setDeviceState({ visibility: 'foreground', locationPermission: 'granted' });
 
-    expect(screen.getByRole('button', { name: 'Try your location, done' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'All steps, 1 of 5 done' })).toBeOnTheScreen();
   });
 
   test('stays dismissed after a restart', async () => {
