@@ -29,6 +29,7 @@ captureState('help-edited', {
   },
   scrollTo: 'Insert location',
 });
+captureState('help-emptied', { url, arrange: (preview) => preview.enterText('Message', '') });
 captureState('help-recipients', {
   url,
   hasSampleData: true,
