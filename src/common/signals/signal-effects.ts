@@ -27,9 +27,11 @@ function runDistressTimeline(store: SignalStore): () => void {
   return runStoreEffect(
     store,
     (state) => {
-      // `hasStrobe` is part of the input so that the light always begins with a whole cycle.
-      const hasStrobe = selectReadyLightTool(state) === 'strobe';
-      return (hasStrobe || state.isWhistleOn) && { ...state.distress, hasStrobe };
+      // The outputs are part of the input, so that a new one starts a cycle and not within a gap.
+      const { distress, isWhistleOn, light } = state;
+      const strobeOutput = selectReadyLightTool(state) === 'strobe' ? light?.output : undefined;
+      if (!strobeOutput && !isWhistleOn) return null;
+      return { ...distress, strobeOutput, isWhistleOn };
     },
     (settings) => {
       const stopTimeline = playTimeline(buildDistressTimeline(settings), {

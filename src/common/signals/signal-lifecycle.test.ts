@@ -164,4 +164,17 @@ describe('a permission dialog', () => {
 
     expect(app.getRunningTools()).toEqual(['strobe', 'whistle']);
   });
+
+  test('that stays in the background for over a minute counts as leaving the app', async () => {
+    const app = await startSignals();
+    await app.startLight('flashlight');
+    app.signals.startWhistle();
+    void app.services.permissions.requestPermission('location');
+    await jest.advanceTimersByTimeAsync(61_000);
+
+    await app.closeSystemScreen();
+
+    expect(app.device.getState()).toMatchObject({ isTorchLit: false, isWhistleSounding: false });
+    expect(app.getNotice()?.kind).toBe('interruption');
+  });
 });

@@ -5,6 +5,8 @@ import type { SignalStore } from './signal-state';
 const LAUNCH_GRACE_MS = 3_000;
 /** The iOS share sheet can leave its promise pending forever. */
 const PENDING_TIMEOUT_MS = 5 * 60_000;
+/** A longer time in the background during a permission dialog means that the user left the app. */
+const DIALOG_BACKGROUND_TIMEOUT_MS = 60_000;
 
 /** `camera` also needs the torch's capture session closed. */
 export type SystemScreenKind = 'permissionDialog' | 'camera' | 'external';
@@ -32,6 +34,8 @@ export function createSignalLifecycle(
   appState: AppStateService,
 ): SignalLifecycle {
   const expectedScreens = new Set<ExpectedScreen>();
+  // On the wall clock, which also advances while the device sleeps.
+  let dialogDeadlineEpochMs = Infinity;
 
   function isExpected(kind: SystemScreenKind): boolean {
     const nowMs = performance.now();
@@ -65,18 +69,31 @@ export function createSignalLifecycle(
     };
   }
 
-  function handleVisibilityChange(visibility: AppVisibility): void {
-    if (visibility === 'foreground') {
-      expectedScreens.clear();
-      store.setState({ isLightPaused: false });
+  function handleForeground(): void {
+    // Otherwise the native torch relights and the native player resumes, however late the return.
+    if (Date.now() > dialogDeadlineEpochMs) {
+      interruptLight();
+      interruptWhistle();
+    }
+    dialogDeadlineEpochMs = Infinity;
+    expectedScreens.clear();
+    store.setState({ isLightPaused: false });
+  }
+
+  function handleBackground(): void {
+    // Android reports `background` during a permission dialog.
+    if (isExpected('permissionDialog')) {
+      dialogDeadlineEpochMs = Date.now() + DIALOG_BACKGROUND_TIMEOUT_MS;
       return;
     }
-    // Android reports `background` during a permission dialog.
-    if (isExpected('permissionDialog')) return;
-
     interruptMorseAndWhistle();
     if (isExpected('external') || isExpected('camera')) store.setState({ isLightPaused: true });
     else interruptLight();
+  }
+
+  function handleVisibilityChange(visibility: AppVisibility): void {
+    if (visibility === 'foreground') handleForeground();
+    else handleBackground();
   }
 
   function beginSystemScreen(kind: SystemScreenKind): SettleSystemScreen {

@@ -6,6 +6,7 @@ import { selectRunningTools, type Light, type LightTool } from '../signal-state'
 import { selectNotice } from '../signal-text';
 import { trackSystemScreens } from '../track-system-screens';
 
+export const SOS_CYCLE_MS = 6_000;
 const CAMERA_START_DELAY_MS = 100;
 
 /** Starts a controller over the fakes, with fake timers. `overrides` replaces single services. */
