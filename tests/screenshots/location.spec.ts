@@ -11,6 +11,10 @@ captureState('location-timeout', { url, settings: { ...granted, gps: 'timeout' }
 captureState('location-found', { url, settings: granted });
 captureState('location-stale', { url, settings: { ...granted, fixAgeMinutes: 25 } });
 captureState('location-approximate', { url, settings: { locationPermission: 'approximate' } });
+captureState('location-approximate-no-fix', {
+  url,
+  settings: { locationPermission: 'approximate', gps: 'timeout' },
+});
 captureState('location-polar', {
   url,
   settings: { ...granted, coordinates: { latitude: -88.88888, longitude: -178.88888 } },

@@ -45,7 +45,7 @@ captureState('sos-strobe-rest', {
   async arrange(preview) {
     await startStrobe(preview);
     await preview.pressControl('Battery saving', 'switch');
-    await preview.pressControl('Six a minute', 'radio');
+    await preview.pressControl('6 per min', 'radio');
   },
 });
 captureState('sos-strobe-low-battery', {
@@ -68,7 +68,7 @@ captureState('sos-whistle-running', {
   ...whistle,
   scrollTo: 'Light in step',
   async arrange(preview) {
-    await preview.pressControl('Three blasts', 'radio');
+    await preview.pressControl('3 in a row', 'radio');
     await preview.pressControl('Start');
   },
 });
@@ -101,6 +101,16 @@ captureState('sos-bar-interrupted', {
     await startStrobeAndOpenGuides(preview);
     await preview.setDeviceState({ visibility: 'background' });
     await preview.setDeviceState({ visibility: 'foreground' });
+  },
+});
+captureState('sos-bar-low-battery', {
+  url: '/sos',
+  settings: { ...settings, batteryPercent: 15 },
+  async arrange(preview) {
+    await startStrobe(preview);
+    await preview.pressControl('Back');
+    await preview.pressTab('First Aid');
+    await preview.pressControl(/^Heavy bleeding/);
   },
 });
 captureState('sos-bar-sheet', {

@@ -1,12 +1,10 @@
-import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import Satellite from 'lucide-react-native/icons/satellite';
 
 import type { IconComponent } from '../../ui/icon';
 import type { Tone } from '../../ui/theme';
-
-export type LocationStatus = 'requestable' | 'blocked' | 'searching' | 'locationOff' | 'timeout';
+import type { LocationStatus } from './location-store';
 
 export interface LocationNotice {
   icon: IconComponent;
@@ -24,12 +22,20 @@ export const LOCATION_NOTICES: Record<LocationStatus, LocationNotice> = {
     message: 'GPS works without signal. Your position is never saved.',
     actionLabel: 'Show my location',
   },
+  // iOS also reports a denied permission while Location Services is off for the whole device.
   blocked: {
     icon: LocateOff,
     tone: 'amber',
     title: 'Location access is off',
-    message: 'Allow location for this app in Settings.',
+    message: 'In Settings, switch on Location for the phone and for this app.',
     actionLabel: 'Open Settings',
+  },
+  approximate: {
+    icon: LocateFixed,
+    tone: 'amber',
+    title: 'Approximate location only',
+    message: 'Rescuers need your precise location.',
+    actionLabel: 'Use precise location',
   },
   searching: {
     icon: Satellite,
@@ -46,7 +52,7 @@ export const LOCATION_NOTICES: Record<LocationStatus, LocationNotice> = {
     actionLabel: 'Try again',
   },
   timeout: {
-    icon: SatelliteDish,
+    icon: Satellite,
     tone: 'amber',
     title: 'No position yet',
     message: 'Still looking. If it is safe, move to where you can see the sky.',

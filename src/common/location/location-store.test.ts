@@ -1,6 +1,6 @@
 import type { DeviceSettings } from '../../../dev/fakes/device-settings';
 import { createFakePhone } from '../../../tests/support/fake-phone';
-import { createLocationStore } from './location-store';
+import { createLocationStore, selectLocationStatus } from './location-store';
 
 const MINUTE_MS = 60_000;
 
@@ -91,6 +91,12 @@ test('recovers from a timeout without a tap', async () => {
   await jest.advanceTimersByTimeAsync(5000);
 
   expect(store.getState()).toMatchObject({ failure: null, fix: { latitude: 30.13215 } });
+});
+
+test('names the approximate permission as the cause of a timeout', async () => {
+  const { store } = await startUpdates({ locationPermission: 'approximate', gps: 'timeout' });
+
+  expect(selectLocationStatus(store.getState())).toBe('approximate');
 });
 
 test('gets a fix on return from Settings with the permission granted', async () => {

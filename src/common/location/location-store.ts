@@ -31,6 +31,16 @@ export interface LocationStore extends StoreApi<LocationState> {
   retry(): void;
 }
 
+export type LocationStatus =
+  'requestable' | 'blocked' | 'approximate' | 'searching' | 'locationOff' | 'timeout';
+
+export function selectLocationStatus({ permission, failure }: LocationState): LocationStatus {
+  if (permission === 'requestable' || permission === 'blocked') return permission;
+  // Without a network, Android may never give an approximate fix, so waiting does not help.
+  if (permission === 'approximate' && failure !== 'locationOff') return permission;
+  return failure ?? 'searching';
+}
+
 function isAllowed(permission: PermissionStatus | null): boolean {
   return permission === 'granted' || permission === 'approximate';
 }

@@ -5,15 +5,15 @@ import { useStore } from 'zustand';
 import type { PositionFix } from '../../domain/position';
 import { useStores } from '../stores-context';
 import { useNow } from '../use-now';
-import type { LocationState } from './location-store';
-import { LOCATION_NOTICES, type LocationNotice, type LocationStatus } from './location-notices';
+import { selectLocationStatus, type LocationStatus } from './location-store';
+import { LOCATION_NOTICES, type LocationNotice } from './location-notices';
 
 const CLOCK_INTERVAL_MS = 15_000;
 
 export interface CurrentLocation {
   /** The last fix, which may be stale. Always show its age. */
   fix: PositionFix | null;
-  /** Why there is no fix, or no newer one. */
+  /** Why there is no fix, or no better one. */
   status: LocationStatus;
   /** The text for `status`. */
   notice: LocationNotice;
@@ -22,11 +22,6 @@ export interface CurrentLocation {
   now: number;
   /** The action that `notice.actionLabel` names. Call on a tap only: it can show a prompt. */
   runAction(): void;
-}
-
-function getStatus({ permission, failure }: LocationState): LocationStatus {
-  if (permission === 'requestable' || permission === 'blocked') return permission;
-  return failure ?? 'searching';
 }
 
 /** Keeps the position current while the screen has focus and `isEnabled`. It never prompts. */
@@ -39,13 +34,14 @@ export function useLocation(isEnabled = true): CurrentLocation {
     useCallback(() => (isEnabled ? location.requestUpdates() : undefined), [location, isEnabled]),
   );
 
-  const status = getStatus(state);
+  const status = selectLocationStatus(state);
+  const hasFailed = status === 'locationOff' || status === 'timeout';
   return {
     fix: state.fix,
     status,
     notice: LOCATION_NOTICES[status],
     isApproximate: state.permission === 'approximate',
     now,
-    runAction: state.failure ? location.retry : () => void location.requestPermission(),
+    runAction: hasFailed ? location.retry : () => void location.requestPermission(),
   };
 }

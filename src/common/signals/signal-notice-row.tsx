@@ -1,30 +1,21 @@
-import BatteryLow from 'lucide-react-native/icons/battery-low';
-import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
-import VolumeX from 'lucide-react-native/icons/volume-x';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../services/services-context';
-import { Icon, type IconComponent } from '../../ui/icon';
+import { Button, IconButton } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useIsLargeText } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
 import { useStores } from '../stores-context';
-import { DOCK_MAX_FONT_SCALE, InstrumentButton, MutedInstrumentText } from './instrument';
 import type { SignalNoticeKind } from './signal-controller';
 import { selectIsDistressRunning } from './signal-state';
 import type { SignalNotice } from './signal-text';
 import { useSignalActions } from './use-signal-actions';
 import { useSignalState } from './use-signal-state';
 
-/** An interruption shares its line with Restart, which leaves no room for an icon. */
-const NOTICE_ICONS: Partial<Record<SignalNoticeKind, IconComponent>> = {
-  torchFailure: FlashlightOff,
-  whistleFailure: VolumeX,
-  lowBattery: BatteryLow,
-};
+/** The bar does not scroll, so its text grows less than the body's. */
+export const BAR_MAX_FONT_SCALE = 1.3;
 
 interface NoticeAction {
   label: string;
@@ -66,48 +57,32 @@ export function SignalNoticeRow({ notice }: { notice: SignalNotice }): ReactElem
   const { signals } = useStores();
   const isLargeText = useIsLargeText();
   const actions = useNoticeActions(notice.kind);
-  const areActionsInline = !notice.message && !isLargeText;
-  const icon = isLargeText ? undefined : NOTICE_ICONS[notice.kind];
+  const areActionsInline = actions.length <= 1 && !isLargeText;
   const buttons = actions.map((action, index) => (
-    <InstrumentButton key={action.label} {...action} isFilled={index === 0} />
+    <Button key={action.label} {...action} variant={index === 0 ? 'signal' : 'plain'} isCompact />
   ));
+  const textProps = { variant: 'caption', maxFontSizeMultiplier: BAR_MAX_FONT_SCALE } as const;
 
   return (
-    <Column style={styles.notice}>
+    <Column gap={2} style={styles.notice}>
       <Row gap={0}>
-        <Row
-          isFlexible
-          gap={10}
-          style={[styles.content, !areActionsInline && styles.multilineContent]}
-        >
-          {icon && <Icon icon={icon} color="signal" />}
-          <Column isFlexible gap={1}>
-            <Text
-              variant={notice.message ? 'body' : 'caption'}
-              color="onInstrument"
-              isStrong
-              maxFontSizeMultiplier={DOCK_MAX_FONT_SCALE}
-            >
-              {notice.title}
-            </Text>
-            {notice.message ? (
-              <MutedInstrumentText maxFontSizeMultiplier={DOCK_MAX_FONT_SCALE}>
-                {notice.message}
-              </MutedInstrumentText>
-            ) : null}
-          </Column>
-        </Row>
+        <Text {...textProps} color="signal" isStrong style={styles.title}>
+          {notice.title}
+        </Text>
         {areActionsInline && buttons}
-        <Touchable
+        <IconButton
+          icon={X}
           label="Dismiss notice"
           onPress={() => signals.dismissNotice(notice.kind)}
-          style={[styles.dismiss, !areActionsInline && styles.topAligned]}
-        >
-          <Icon icon={X} color="onInstrument" />
-        </Touchable>
+        />
       </Row>
+      {notice.message ? (
+        <Text {...textProps} style={styles.detail}>
+          {notice.message}
+        </Text>
+      ) : null}
       {!areActionsInline && buttons.length > 0 && (
-        <Row isWrapping style={[styles.actions, icon && styles.indented]}>
+        <Row isWrapping gap={0} style={[styles.detail, styles.actions]}>
           {buttons}
         </Row>
       )}
@@ -116,11 +91,8 @@ export function SignalNoticeRow({ notice }: { notice: SignalNotice }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingLeft: 14 },
-  content: { paddingVertical: 8, paddingRight: 6 },
-  multilineContent: { alignItems: 'flex-start', paddingTop: 12, paddingBottom: 6 },
-  dismiss: { alignItems: 'center', justifyContent: 'center' },
-  topAligned: { alignSelf: 'flex-start' },
-  actions: { rowGap: 0, paddingBottom: 6 },
-  indented: { paddingLeft: 30 },
+  notice: { paddingVertical: 3, paddingLeft: 14 },
+  title: { flex: 1, paddingRight: 6 },
+  detail: { paddingRight: 8, paddingBottom: 6 },
+  actions: { columnGap: 16 },
 });

@@ -1,4 +1,3 @@
-import type { DistressPatternId } from '../../domain/signals/distress-patterns';
 import type { SignalNoticeKind } from './signal-controller';
 import {
   selectHasLowBatteryNotice,
@@ -8,12 +7,6 @@ import {
   type SignalState,
   type SignalTool,
 } from './signal-state';
-
-export const PATTERN_NAMES: Record<DistressPatternId, string> = {
-  sos: 'SOS',
-  threeBlasts: 'Three blasts',
-  sixAMinute: 'Six a minute',
-};
 
 const TOOL_NAMES: Record<SignalTool, string> = {
   flashlight: 'Flashlight',
@@ -57,7 +50,7 @@ export function selectNotice(state: SignalState): SignalNotice | null {
   }
   if (!selectHasLowBatteryNotice(state)) return null;
   const message = selectIsDistressRunning(state)
-    ? 'Signal in bursts, and keep enough charge for a call.'
+    ? 'Signal in bursts to keep charge for a call.'
     : 'Keep enough charge for a call.';
   return { kind: 'lowBattery', title: `Battery at ${state.batteryPercent}%`, message };
 }

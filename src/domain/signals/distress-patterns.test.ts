@@ -32,8 +32,8 @@ test('an SOS cycle lasts 6,000 ms', () => {
   expect(sumDurationsMs(listSteps('sos'))).toBe(6_000);
 });
 
-test('three blasts has three marks a cycle', () => {
-  expect(listSteps('threeBlasts').filter((step) => step.isOn)).toHaveLength(3);
+test('three in a row has three marks a cycle', () => {
+  expect(listSteps('threeInARow').filter((step) => step.isOn)).toHaveLength(3);
 });
 
 test('six a minute has a mark every 10 s and then a silent minute', () => {

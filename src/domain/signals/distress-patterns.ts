@@ -2,7 +2,7 @@ import { getMarkDurationsMs, WORD_GAP_UNITS } from './morse-timeline';
 import type { Timeline } from './scheduler';
 import { buildGroupSteps, type SignalStep } from './signal-step';
 
-export const DISTRESS_PATTERN_IDS = ['sos', 'threeBlasts', 'sixAMinute'] as const;
+export const DISTRESS_PATTERN_IDS = ['sos', 'threeInARow', 'sixAMinute'] as const;
 
 export type DistressPatternId = (typeof DISTRESS_PATTERN_IDS)[number];
 
@@ -35,7 +35,7 @@ export const DISTRESS_PATTERNS: Record<DistressPatternId, DistressPattern> = {
     burstCycleCount: 3,
     restMs: 45_000,
   },
-  threeBlasts: {
+  threeInARow: {
     markDurationsMs: [2_000, 2_000, 2_000],
     gapMs: 1_000,
     finalGapMs: 7_000,

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { DARK_COLORS, RADIUS } from '../../ui/theme';
 
-const DASH_WIDTH_FACTOR = 2.8;
+const DOT_SIZE = 14;
+const DASH_WIDTH = 40;
 const PENDING_COLOR = '#45514A';
 const SENT_COLOR = '#94752F';
 
@@ -17,7 +18,6 @@ interface MarkRowProps {
   code: string;
   /** `null` while nothing plays. */
   progress: MarkProgress | null;
-  size?: number;
 }
 
 function getMarkColor(markIndex: number, progress: MarkProgress | null): string {
@@ -27,16 +27,16 @@ function getMarkColor(markIndex: number, progress: MarkProgress | null): string 
 }
 
 /** Draws a pattern on a dark surface. Decorative: adjacent text names the pattern. */
-export function MarkRow({ code, progress, size = 14 }: MarkRowProps): ReactElement {
+export function MarkRow({ code, progress }: MarkRowProps): ReactElement {
   return (
-    <View aria-hidden style={[styles.row, { gap: size * 0.6, height: size }]}>
+    <View aria-hidden style={styles.row}>
       {[...code].map((mark, index) => (
         <View
           key={index}
           style={[
             styles.mark,
             { backgroundColor: getMarkColor(index, progress) },
-            mark === '-' ? { width: size * DASH_WIDTH_FACTOR, flexShrink: 1 } : { width: size },
+            mark === '-' ? styles.dash : styles.dot,
           ]}
         />
       ))}
@@ -45,6 +45,8 @@ export function MarkRow({ code, progress, size = 14 }: MarkRowProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'center', alignSelf: 'stretch' },
-  mark: { borderRadius: RADIUS.pill },
+  row: { flexDirection: 'row', justifyContent: 'center', alignSelf: 'stretch', gap: 8 },
+  mark: { height: DOT_SIZE, borderRadius: RADIUS.pill },
+  dot: { width: DOT_SIZE },
+  dash: { width: DASH_WIDTH, flexShrink: 1 },
 });

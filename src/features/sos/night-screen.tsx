@@ -8,6 +8,7 @@ import { CareBar } from '../../common/care/care-bar';
 import { ScreenToolsContext, SignalBar } from '../../common/signals/signal-bar';
 import type { SignalTool } from '../../common/signals/signal-state';
 import { SCREEN_MARGIN } from '../../ui/theme';
+import { DarkTheme } from '../../ui/theme-provider';
 
 const FOOTER_PADDING = 12;
 
@@ -27,12 +28,14 @@ export function NightScreen({ tools, footer, children }: NightScreenProps): Reac
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
       {/* A mounted `StatusBar` also applies to the screens above this one. */}
       {isFocused && <StatusBar style="light" />}
-      {children}
-      <CareBar />
-      <ScreenToolsContext value={tools}>
-        <SignalBar />
-      </ScreenToolsContext>
-      <View style={styles.footer}>{footer}</View>
+      <DarkTheme>
+        {children}
+        <CareBar />
+        <ScreenToolsContext value={tools}>
+          <SignalBar />
+        </ScreenToolsContext>
+        <View style={styles.footer}>{footer}</View>
+      </DarkTheme>
     </View>
   );
 }

@@ -38,7 +38,7 @@ describe('strobe', () => {
   test('Start on the hub plays continuous SOS whatever was chosen last', async () => {
     await renderSos();
     await pressControl(/^SOS strobe/);
-    await pressControl('Six a minute', 'radio');
+    await pressControl('6 per min', 'radio');
     await pressControl('Battery saving', 'switch');
     await pressControl('Back');
 
@@ -67,7 +67,7 @@ describe('strobe', () => {
 
   test('counts down a long rest', async () => {
     await renderSos('/strobe');
-    await pressControl('Six a minute', 'radio');
+    await pressControl('6 per min', 'radio');
     await pressControl('Start');
 
     await advanceTime(1_200);
@@ -75,10 +75,13 @@ describe('strobe', () => {
     expect(screen.getByText('Next signal in 0:09')).toBeOnTheScreen();
   });
 
-  test('"Save battery" in the 15% notice turns battery saving on', async () => {
+  test('the 15% warning on another tab leads to battery saving', async () => {
     await renderSos('/sos', { batteryPercent: 15 });
     await pressControl('Start');
+    await pressControl('Back');
+    await pressTab('Guides');
 
+    await pressControl('Strobe on. Battery at 15%');
     await pressControl('Save battery');
 
     expect(screen.getByRole('switch', { name: 'Battery saving' })).toBeChecked();
@@ -97,6 +100,14 @@ describe('white flash', () => {
       backgroundColor: '#FFFFFF',
     });
     expect(app.device.getState().fullBrightnessCount).toBe(1);
+  });
+
+  test('plays in step with the whistle from the whistle screen', async () => {
+    const { device } = await renderSos('/sos/whistle');
+
+    await pressControl(/^Flash screen/);
+
+    expect(device.getState()).toMatchObject({ fullBrightnessCount: 1, isWhistleSounding: true });
   });
 
   test('closes on Stop', async () => {
@@ -121,7 +132,7 @@ describe('white flash', () => {
   test('closes at the end of a Morse message', async () => {
     const app = await renderSos('/sos/morse');
     await pressControl('OK');
-    await pressControl('Flash screen');
+    await pressControl(/^Flash screen/);
     expect(app.getPathname()).toBe('/white-flash');
 
     await advanceTime(5_000);

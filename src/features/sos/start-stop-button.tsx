@@ -8,6 +8,7 @@ import { Button } from '../../ui/button';
 interface StartStopButtonProps {
   isRunning: boolean;
   startLabel?: string;
+  stopVariant?: 'signal' | 'secondary';
   isDisabled?: boolean;
   onStart: () => void;
   onStop: () => void;
@@ -16,10 +17,10 @@ interface StartStopButtonProps {
 
 /** One control for both actions, so that it keeps the screen reader's focus. */
 export function StartStopButton(props: StartStopButtonProps): ReactElement {
-  const { isRunning, startLabel = 'Start' } = props;
+  const { isRunning, startLabel = 'Start', stopVariant = 'signal' } = props;
   return (
     <Button
-      variant="signal"
+      variant={isRunning ? stopVariant : 'signal'}
       label={isRunning ? 'Stop' : startLabel}
       icon={isRunning ? Square : Play}
       isDisabled={props.isDisabled}

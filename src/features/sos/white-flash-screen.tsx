@@ -4,7 +4,6 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { goBack } from '../../common/screen/go-back';
-import { MutedInstrumentText } from '../../common/signals/instrument';
 import {
   selectIsLit,
   type LightTool,
@@ -16,6 +15,7 @@ import { useSignalState } from '../../common/signals/use-signal-state';
 import { useStores } from '../../common/stores-context';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
+import { Text } from '../../ui/text';
 import { DISTRESS_TOOLS } from './distress/use-distress-tool';
 import { NightScreen } from './night-screen';
 
@@ -65,7 +65,9 @@ export function WhiteFlashScreen(): ReactElement {
   const footer = (
     <Column gap={10}>
       {tool !== 'flashlight' && (
-        <MutedInstrumentText isCentered>Face the screen towards help</MutedInstrumentText>
+        <Text variant="caption" color="textMuted" isCentered>
+          Face the screen towards help
+        </Text>
       )}
       <Button variant="signal" label="Stop" icon={Square} onPress={() => stopTools(tools)} />
     </Column>

@@ -7,9 +7,12 @@ import { useServices } from '../../../services/services-context';
 import { Button } from '../../../ui/button';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { RADIUS, TARGET_SIZE, useColors, useIsLargeText } from '../../../ui/theme';
+import { RADIUS, TARGET_SIZE, useColors } from '../../../ui/theme';
 import type { CompassStore } from './compass-store';
 import { formatBearing, formatTurn, type NorthReference } from './compass-text';
+
+/** Keeps the instruction beside Release on a 320-point screen. */
+const FOOTER_MAX_FONT_SCALE = 1.1;
 
 interface BearingControlProps {
   compass: CompassStore;
@@ -24,7 +27,12 @@ function TurnInstruction(props: { compass: CompassStore; bearingDegrees: number 
     degrees === null ? 'No heading yet' : formatTurn(degrees, props.bearingDegrees),
   );
   return (
-    <Text variant="heading" color="onSignal" isTabular>
+    <Text
+      variant="heading"
+      color="onSignal"
+      maxFontSizeMultiplier={FOOTER_MAX_FONT_SCALE}
+      isTabular
+    >
       {instruction}
     </Text>
   );
@@ -35,7 +43,6 @@ export function BearingControl(props: BearingControlProps): ReactElement {
   const { compass, north, bearingDegrees, onChange } = props;
   const { haptics } = useServices();
   const colors = useColors();
-  const isLargeText = useIsLargeText();
   const hasHeading = useStore(compass, (state) => state.magneticHeadingDegrees !== null);
 
   function changeBearing(degrees: number | null): void {
@@ -54,10 +61,10 @@ export function BearingControl(props: BearingControlProps): ReactElement {
     );
   }
   return (
-    <Row style={[styles.bar, isLargeText && styles.stacked, { backgroundColor: colors.signal }]}>
-      <Column style={styles.text}>
+    <Row style={[styles.bar, { backgroundColor: colors.signal }]}>
+      <Column isFlexible style={styles.text}>
         <TurnInstruction compass={compass} bearingDegrees={bearingDegrees} />
-        <Text variant="caption" color="onSignal">
+        <Text variant="caption" color="onSignal" maxFontSizeMultiplier={FOOTER_MAX_FONT_SCALE}>
           Holding {formatBearing(bearingDegrees, north)}
         </Text>
       </Column>
@@ -72,6 +79,5 @@ const styles = StyleSheet.create({
     padding: 4,
     borderRadius: RADIUS.card,
   },
-  stacked: { flexDirection: 'column', alignItems: 'stretch' },
-  text: { flexGrow: 1, paddingLeft: 12 },
+  text: { paddingLeft: 12 },
 });

@@ -9,7 +9,7 @@ import { DialFace } from './dial-face';
 import { HeadingReadout } from './heading-readout';
 import { useDialRotation } from './use-dial-rotation';
 
-const MIN_DIAMETER = 208;
+const MIN_DIAMETER = 194;
 const POINTER_SIZE = 24;
 /** The part of the pointer that lies outside the dial. */
 const POINTER_OVERHANG = 16;

@@ -11,7 +11,6 @@ import { useServices } from '../../../services/services-context';
 import { Card } from '../../../ui/card';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { Text } from '../../../ui/text';
-import { useIsLargeText } from '../../../ui/theme';
 import { BearingControl } from './bearing-control';
 import { CompassDial } from './compass-dial';
 import { CompassStatus } from './compass-status';
@@ -29,7 +28,6 @@ const NORTH_OPTIONS = [
 export function CompassScreen(): ReactElement {
   useUsageEvent({ targetType: 'tool', targetId: 'compass' });
   const services = useServices();
-  const isLargeText = useIsLargeText();
   const [compass] = useState(() => createCompassStore(services));
   const [northOption, setNorthOption] = useState<NorthOption>('magnetic');
   const [bearingDegrees, setBearingDegrees] = useState<number | null>(null);
@@ -53,12 +51,10 @@ export function CompassScreen(): ReactElement {
       ? { name: 'True north', offsetDegrees: field.declinationDegrees }
       : { name: 'Magnetic north', offsetDegrees: 0 };
   const headingProps = { compass, north, bearingDegrees };
-  const bearingControl = <BearingControl {...headingProps} onChange={setBearingDegrees} />;
   return (
-    <DetailScreen footer={!isLargeText && bearingControl}>
+    <DetailScreen footer={<BearingControl {...headingProps} onChange={setBearingDegrees} />}>
       <CompassDial {...headingProps} />
       <CompassStatus compass={compass} north={north} />
-      {isLargeText && bearingControl}
       <SegmentedControl
         label="North"
         options={NORTH_OPTIONS}

@@ -1,11 +1,9 @@
 import InfinityIcon from 'lucide-react-native/icons/infinity';
 import Magnet from 'lucide-react-native/icons/magnet';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '../../../ui/banner';
-import { useIsLargeText } from '../../../ui/theme';
 import type { CompassStore } from './compass-store';
 import { formatDeclination, type NorthReference } from './compass-text';
 
@@ -17,20 +15,10 @@ interface CompassStatusProps {
 /** The figure-8 message replaces a hint of the same height, so that the dial does not move. */
 export function CompassStatus({ compass, north }: CompassStatusProps): ReactElement {
   const hasInterference = useStore(compass, (state) => state.hasInterference);
+  if (hasInterference) {
+    return <Banner tone="amber" icon={InfinityIcon} title="Move phone in a figure-8" isAlert />;
+  }
   const hint =
     north.name === 'True north' ? formatDeclination(north.offsetDegrees) : 'Keep away from metal';
-  return (
-    <View style={useIsLargeText() && styles.twoLines}>
-      {hasInterference ? (
-        <Banner tone="amber" icon={InfinityIcon} title="Move phone in a figure-8" isAlert />
-      ) : (
-        <Banner tone="neutral" icon={Magnet} title={hint} />
-      )}
-    </View>
-  );
+  return <Banner tone="neutral" icon={Magnet} title={hint} />;
 }
-
-const styles = StyleSheet.create({
-  // A banner of two lines at 200% text.
-  twoLines: { minHeight: 100 },
-});

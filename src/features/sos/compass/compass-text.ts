@@ -1,6 +1,6 @@
 import { formatHeading, getTurnDegrees, toTrueHeading } from '../../../domain/compass/heading';
 
-/** Nobody holds a phone steadier than this while walking. */
+/** The heading of a hand-held phone varies by about this much while walking. */
 const ON_COURSE_TOLERANCE_DEGREES = 2;
 
 /** The north that the dial shows. Headings are stored as magnetic, and offset for display. */

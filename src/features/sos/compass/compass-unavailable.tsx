@@ -23,7 +23,7 @@ export function CompassUnavailable(): ReactElement {
       <EmptyState
         image={!isLargeText && <IconTile icon={Compass} tone="amber" size={88} isRound />}
         title="Compass not available on this device"
-        message="You can still find north from the sun or the stars."
+        message="The sun or stars can show you north."
       />
     </DetailScreen>
   );

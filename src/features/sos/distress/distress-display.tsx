@@ -1,47 +1,28 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MutedInstrumentText } from '../../../common/signals/instrument';
 import { SIGNAL_ICONS } from '../../../common/signals/signal-icons';
-import { PATTERN_NAMES } from '../../../common/signals/signal-text';
 import { useSignalState } from '../../../common/signals/use-signal-state';
 import { useNow } from '../../../common/use-now';
 import { formatStopwatch } from '../../../domain/time-format';
+import { Icon } from '../../../ui/icon';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { DARK_COLORS, RADIUS } from '../../../ui/theme';
+import { PATTERN_DETAILS } from './pattern-details';
 import { PatternMarks } from './pattern-marks';
-import type { DistressTool } from './use-distress-tool';
 
 /** A longer gap shows a countdown, so that the signal does not seem to have stopped. */
 const COUNTDOWN_MIN_GAP_MS = 5_000;
 const COUNTDOWN_INTERVAL_MS = 1_000;
-
-interface DistressDisplayProps {
-  tool: DistressTool;
-  isRunning: boolean;
-  /** 0 omits the indicator. */
-  indicatorSize: number;
-}
+const INDICATOR_SIZE = 124;
 
 /** It lights only dimly, to preserve night vision and battery. */
-function PulseIndicator({ tool, isRunning, indicatorSize }: DistressDisplayProps): ReactElement {
+function StrobeIndicator({ isRunning }: { isRunning: boolean }): ReactElement {
   const isOn = useSignalState((state) => isRunning && state.distressStep?.isOn === true);
-  const Glyph = SIGNAL_ICONS[tool];
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.indicator,
-        { width: indicatorSize, height: indicatorSize },
-        isOn && styles.litIndicator,
-      ]}
-    >
-      <Glyph
-        color={isOn ? DARK_COLORS.signal : DARK_COLORS.textMuted}
-        size={indicatorSize * 0.42}
-        strokeWidth={1.5}
-      />
+    <View style={[styles.indicator, isOn && styles.litIndicator]}>
+      <Icon icon={SIGNAL_ICONS.strobe} color={isOn ? 'signal' : 'textMuted'} size={52} />
     </View>
   );
 }
@@ -60,29 +41,38 @@ function RunningStatus(): ReactElement {
   return <>{hasStarted ? 'Signalling until you stop it' : 'Starting the light…'}</>;
 }
 
+interface DistressDisplayProps {
+  isRunning: boolean;
+  hasIndicator?: boolean;
+}
+
 /** The selected pattern on a dark surface, in step with the light and the sound. */
-export function DistressDisplay(props: DistressDisplayProps): ReactElement {
-  const { isRunning } = props;
+export function DistressDisplay({ isRunning, hasIndicator }: DistressDisplayProps): ReactElement {
   const patternId = useSignalState((state) => state.distress.patternId);
   return (
-    <Column gap={16} style={styles.display}>
-      {props.indicatorSize > 0 && <PulseIndicator {...props} />}
+    <Column gap={14} style={styles.display}>
+      {hasIndicator && <StrobeIndicator isRunning={isRunning} />}
       <Column>
         <Text variant="largeTitle" color="signal" isCentered>
-          {PATTERN_NAMES[patternId]}
+          {PATTERN_DETAILS[patternId].name}
         </Text>
-        <MutedInstrumentText isCentered isTabular>
+        <Text variant="caption" isCentered isTabular>
           {isRunning ? <RunningStatus /> : 'Ready to start'}
-        </MutedInstrumentText>
+        </Text>
       </Column>
       <PatternMarks patternId={patternId} isRunning={isRunning} />
+      <Text variant="caption" color="textMuted" isCentered>
+        Keeps going while you use this app.{'\n'}Locking the phone stops it.
+      </Text>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  display: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 12 },
+  display: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 8 },
   indicator: {
+    width: INDICATOR_SIZE,
+    height: INDICATOR_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

@@ -6,18 +6,21 @@ import {
 import { formatDuration } from '../../../domain/time-format';
 
 interface PatternDetails {
+  name: string;
   /** The marks as they are drawn. */
   code: string;
   meaning: string;
 }
 
 export const PATTERN_DETAILS: Record<DistressPatternId, PatternDetails> = {
-  sos: { code: SOS_CODE, meaning: 'Means “help” anywhere in the world.' },
-  threeBlasts: {
+  sos: { name: 'SOS', code: SOS_CODE, meaning: 'Means “help” anywhere in the world.' },
+  threeInARow: {
+    name: '3 in a row',
     code: '---',
     meaning: 'Means “help” in North America, but “understood” in Europe.',
   },
   sixAMinute: {
+    name: '6 per min',
     code: '------',
     meaning: 'Means “help” in the Alps and UK. Rescuers reply with three.',
   },

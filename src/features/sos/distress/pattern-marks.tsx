@@ -8,11 +8,10 @@ import { PATTERN_DETAILS } from './pattern-details';
 interface PatternMarksProps {
   patternId: DistressPatternId;
   isRunning: boolean;
-  size?: number;
 }
 
 /** The marks of a distress pattern, in step with the signal while `isRunning`. */
-export function PatternMarks({ patternId, isRunning, size }: PatternMarksProps): ReactElement {
+export function PatternMarks({ patternId, isRunning }: PatternMarksProps): ReactElement {
   const step = useSignalState((state) => (isRunning ? state.distressStep : null));
-  return <MarkRow code={PATTERN_DETAILS[patternId].code} progress={step} size={size} />;
+  return <MarkRow code={PATTERN_DETAILS[patternId].code} progress={step} />;
 }

@@ -11,19 +11,18 @@ import { isBatteryLow } from '../../../common/signals/signal-state';
 import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { DARK_COLORS, SCREEN_MARGIN } from '../../../ui/theme';
+import { SCREEN_MARGIN } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 
 function BatteryLevel(): ReactElement | null {
   const levelPercent = useBatteryLevel();
   if (levelPercent === null) return null;
   const isLow = isBatteryLow(levelPercent);
-  const color = isLow ? DARK_COLORS.critical : DARK_COLORS.textMuted;
-  const Glyph = isLow ? BatteryLow : BatteryMedium;
+  const color = isLow ? 'critical' : 'textMuted';
   return (
     <Row gap={6} accessible role="img" aria-label={`Battery ${levelPercent}%`}>
-      <Glyph color={color} size={22} />
-      <Text isStrong isTabular maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE} style={{ color }}>
+      <Icon icon={isLow ? BatteryLow : BatteryMedium} color={color} size={22} />
+      <Text color={color} isStrong isTabular maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
         {levelPercent}%
       </Text>
     </Row>
@@ -41,12 +40,7 @@ export function StrobeHeader(): ReactElement {
           </Text>
         </Touchable>
       </Row>
-      <Text
-        variant="heading"
-        role="heading"
-        color="onInstrument"
-        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-      >
+      <Text variant="heading" role="heading" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
         Strobe
       </Text>
       <Row isFlexible style={styles.trailing}>

@@ -8,41 +8,49 @@ export const DISTRESS_TOOLS = ['strobe', 'whistle'] as const;
 
 export type DistressTool = (typeof DISTRESS_TOOLS)[number];
 
-interface DistressToolControls {
+export interface DistressControls {
   isRunning: boolean;
-  /** Whether the other distress tool plays in step, or will when this one starts. */
+  pairedTool: DistressTool;
+  /** Whether `pairedTool` plays in step, or will when this tool starts. */
   isPaired: boolean;
   setPaired(isPaired: boolean): void;
-  /** `output` applies to the strobe. */
-  start(output?: 'torch' | 'screen'): void;
+  start(): void;
+  /** Plays the strobe on the white screen, with the whistle if that is this tool or paired. */
+  startScreenFlash(): void;
   stop(): void;
 }
 
 /** The controls of the strobe screen and the whistle screen, each of which can add the other. */
-export function useDistressTool(tool: DistressTool): DistressToolControls {
+export function useDistressTool(tool: DistressTool): DistressControls {
   const pairedTool = tool === 'strobe' ? 'whistle' : 'strobe';
   const { startLight, startWhistle, stopTools } = useSignalActions();
   const runningTools = useSignalState(selectRunningTools);
   const [isPairingSelected, setIsPairingSelected] = useState(false);
   const isRunning = runningTools.includes(tool);
-  const isPairedToolRunning = runningTools.includes(pairedTool);
+  const isPaired = runningTools.includes(pairedTool) || (isPairingSelected && !isRunning);
 
-  function startTool(name: DistressTool, output?: 'torch' | 'screen'): void {
-    if (name === 'strobe') startLight('strobe', output);
+  function startTool(name: DistressTool): void {
+    if (runningTools.includes(name)) return;
+    if (name === 'strobe') startLight('strobe');
     else startWhistle();
   }
 
   return {
     isRunning,
-    isPaired: isPairedToolRunning || (isPairingSelected && !isRunning),
-    setPaired(isPaired) {
-      setIsPairingSelected(isPaired);
-      if (!isPaired) stopTools([pairedTool]);
+    pairedTool,
+    isPaired,
+    setPaired(isSelected) {
+      setIsPairingSelected(isSelected);
+      if (!isSelected) stopTools([pairedTool]);
       else if (isRunning) startTool(pairedTool);
     },
-    start(output) {
-      startTool(tool, output);
-      if (isPairingSelected && !isRunning && !isPairedToolRunning) startTool(pairedTool);
+    start() {
+      startTool(tool);
+      if (isPaired) startTool(pairedTool);
+    },
+    startScreenFlash() {
+      startLight('strobe', 'screen');
+      if (tool === 'whistle' || isPaired) startTool('whistle');
     },
     stop: () => stopTools(DISTRESS_TOOLS),
   };

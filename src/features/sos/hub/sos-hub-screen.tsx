@@ -5,6 +5,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 
+import { EmergencyCallButton } from '../../../common/dialing/emergency-call-button';
 import { TabScreen } from '../../../common/screen/tab-screen';
 import { ScreenToolsContext } from '../../../common/signals/signal-bar';
 import { SIGNAL_ICONS } from '../../../common/signals/signal-icons';
@@ -96,6 +97,7 @@ export function SosHubScreen(): ReactElement {
           <StrobeCard />
           <Tools runningTools={runningTools} />
           <LocationCard />
+          <EmergencyCallButton />
           <HubRows />
         </Column>
       </TabScreen>

@@ -2,18 +2,17 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MutedInstrumentText } from '../../../common/signals/instrument';
 import { useSignalActions } from '../../../common/signals/use-signal-actions';
 import { useSignalState } from '../../../common/signals/use-signal-state';
 import { useStores } from '../../../common/stores-context';
 import { CONTINUOUS_SOS } from '../../../domain/signals/distress-patterns';
-import { Card } from '../../../ui/card';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useIsLargeText } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { PatternMarks } from '../distress/pattern-marks';
 import { DISTRESS_TOOLS } from '../distress/use-distress-tool';
+import { InstrumentCard } from '../instrument-card';
 import { StartStopButton } from '../start-stop-button';
 
 export function StrobeCard(): ReactElement {
@@ -31,7 +30,7 @@ export function StrobeCard(): ReactElement {
   }
 
   return (
-    <Card background="instrument" style={styles.card}>
+    <InstrumentCard style={styles.card}>
       <Column gap={10} style={!isLargeText && styles.row}>
         <Touchable
           label={`SOS strobe, ${subtitle}`}
@@ -39,10 +38,10 @@ export function StrobeCard(): ReactElement {
           onPress={() => router.navigate('/strobe')}
           style={!isLargeText && styles.flexible}
         >
-          <Text variant="title" color="onInstrument">
-            SOS strobe
+          <Text variant="title">SOS strobe</Text>
+          <Text variant="caption" color="textMuted">
+            {subtitle}
           </Text>
-          <MutedInstrumentText>{subtitle}</MutedInstrumentText>
         </Touchable>
         <StartStopButton
           isRunning={isRunning}
@@ -52,7 +51,7 @@ export function StrobeCard(): ReactElement {
         />
       </Column>
       <PatternMarks patternId={patternId} isRunning={isRunning} />
-    </Card>
+    </InstrumentCard>
   );
 }
 

@@ -4,18 +4,20 @@ import { StyleSheet } from 'react-native';
 import { formatLatitude, formatLongitude } from '../../../domain/coordinates';
 import { formatFixQuality } from '../../../domain/fix-quality';
 import type { PositionFix } from '../../../domain/position';
-import { Card } from '../../../ui/card';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
+import { InstrumentCard } from '../instrument-card';
 
 /** Larger scales would wrap `179.99999° W` on a 320-point screen. */
 const MAX_COORDINATE_FONT_SCALE = 1;
+/** Keeps the labels smaller than the coordinates. */
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 /** The decimal coordinates, large enough to read aloud in glare. */
 export function CoordinatesPanel({ fix, now }: { fix: PositionFix; now: number }): ReactElement {
   return (
-    <Card background="instrument" style={styles.panel}>
-      <Text variant="caption" color="onInstrument">
+    <InstrumentCard style={styles.panel}>
+      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
         Decimal degrees · WGS84
       </Text>
       <Column accessible>
@@ -23,7 +25,6 @@ export function CoordinatesPanel({ fix, now }: { fix: PositionFix; now: number }
           <Text
             key={line}
             variant="display"
-            color="onInstrument"
             maxFontSizeMultiplier={MAX_COORDINATE_FONT_SCALE}
             style={styles.coordinate}
           >
@@ -31,10 +32,10 @@ export function CoordinatesPanel({ fix, now }: { fix: PositionFix; now: number }
           </Text>
         ))}
       </Column>
-      <Text color="signal" isStrong>
+      <Text color="signal" isStrong maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
         {formatFixQuality(fix, now)}
       </Text>
-    </Card>
+    </InstrumentCard>
   );
 }
 

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Mountain from 'lucide-react-native/icons/mountain';
 import type { ReactElement } from 'react';
@@ -11,20 +10,21 @@ import { getDaylight } from '../../../domain/daylight';
 import { formatFixQuality } from '../../../domain/fix-quality';
 import type { PositionFix } from '../../../domain/position';
 import { TouchableCard } from '../../../ui/card';
-import { Icon, type IconComponent } from '../../../ui/icon';
-import { Column, Row } from '../../../ui/layout';
+import { Icon, IconTile, type IconComponent } from '../../../ui/icon';
+import { Row } from '../../../ui/layout';
+import { ListGroup, ListRow } from '../../../ui/list';
 import { Text } from '../../../ui/text';
 import { formatSunEvent, POLAR_LABELS, SUN_EVENT_LABELS } from './daylight-labels';
 
-interface FactProps {
+interface Fact {
   icon: IconComponent;
   title: string;
 }
 
-function listFacts(fix: PositionFix, now: number): FactProps[] {
+function listFacts(fix: PositionFix, now: number): Fact[] {
   const { events, polarState } = getDaylight(fix, now);
   const [nextEvent] = events;
-  const facts: FactProps[] = [];
+  const facts: Fact[] = [];
   if (fix.altitudeMeters !== null) {
     facts.push({ icon: Mountain, title: formatAltitude(fix.altitudeMeters) });
   }
@@ -37,38 +37,25 @@ function listFacts(fix: PositionFix, now: number): FactProps[] {
   return facts;
 }
 
-function CardTitle(): ReactElement {
-  return (
-    <Row>
-      <Icon icon={LocateFixed} color="primary" />
-      <Text isStrong>My location</Text>
-    </Row>
-  );
-}
-
 /** The SOS hub's summary. A tap opens My location, and asks for the permission on first use. */
 export function LocationCard(): ReactElement {
   const { fix, now, status, notice, runAction } = useLocation();
 
   function openScreen(): void {
-    router.push('/sos/location');
+    router.navigate('/sos/location');
     if (status === 'requestable') runAction();
   }
 
   if (!fix) {
     return (
-      <TouchableCard label={`My location, ${notice.title}`} onPress={openScreen}>
-        <Row isSpread>
-          <CardTitle />
-          <Icon icon={ChevronRight} />
-        </Row>
-        <Column gap={2}>
-          <Text variant="heading">{notice.title}</Text>
-          <Text variant="caption" color="textMuted">
-            {notice.message}
-          </Text>
-        </Column>
-      </TouchableCard>
+      <ListGroup>
+        <ListRow
+          title="My location"
+          subtitle={status === 'requestable' ? 'GPS works without signal' : notice.title}
+          leading={<IconTile icon={notice.icon} tone={notice.tone} />}
+          onPress={openScreen}
+        />
+      </ListGroup>
     );
   }
 
@@ -76,7 +63,10 @@ export function LocationCard(): ReactElement {
   return (
     <TouchableCard label={label} onPress={openScreen}>
       <Row isSpread>
-        <CardTitle />
+        <Row>
+          <Icon icon={LocateFixed} color="primary" />
+          <Text isStrong>My location</Text>
+        </Row>
         <FixQuality fix={fix} now={now} />
       </Row>
       <CoordinatesLine fix={fix} />

@@ -24,9 +24,6 @@ test('shows the position after a tap and the permission prompt', async () => {
 test.each([
   [{ locationPermission: 'blocked' }, 'Location access is off'],
   [{ locationPermission: 'approximate' }, 'Approximate location only'],
-  [{ ...granted, gps: 'searching' }, 'Finding your location'],
-  [{ ...granted, gps: 'off' }, 'Location is switched off'],
-  [{ ...granted, gps: 'timeout' }, 'No position yet'],
   [{ ...granted, fixAgeMinutes: 25 }, 'This position is 25 min old'],
   [
     { ...granted, coordinates: { latitude: 88, longitude: 0 } },
@@ -36,6 +33,18 @@ test.each([
   await renderApp({ url, settings });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('explains each state of the GPS while there is no fix', async () => {
+  const app = await renderApp({ url, settings: { ...granted, gps: 'searching' } });
+  expect(screen.getByText('Finding your location')).toBeOnTheScreen();
+
+  await app.setDeviceState({ gps: 'off' });
+  expect(screen.getByText('Location is switched off')).toBeOnTheScreen();
+
+  await app.setDeviceState({ gps: 'timeout' });
+  await pressControl('Try again');
+  expect(screen.getByText('No position yet')).toBeOnTheScreen();
 });
 
 test('copies a format on a tap', async () => {

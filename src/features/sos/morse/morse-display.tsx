@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MutedInstrumentText } from '../../../common/signals/instrument';
-import { SIGNAL_ICONS } from '../../../common/signals/signal-icons';
 import { useSignalState } from '../../../common/signals/use-signal-state';
+import { SOS_CODE } from '../../../domain/signals/distress-patterns';
 import {
   formatMorseSegments,
   wrapMorseSegments,
   type MorseCharacter,
 } from '../../../domain/signals/morse-code';
-import { Card } from '../../../ui/card';
-import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
 import { useIsLargeText } from '../../../ui/theme';
+import { InstrumentCard } from '../instrument-card';
 import { MarkRow } from '../mark-row';
 
 /** The symbols that fit one line of a 320-point screen. */
@@ -66,7 +64,6 @@ function MorseOutput({ characters }: MorseDisplayProps): ReactElement {
       <Text
         maxFontSizeMultiplier={OUTPUT_MAX_FONT_SCALE}
         variant="large"
-        color="onInstrument"
         isStrong
         isCentered
         style={styles.output}
@@ -84,28 +81,33 @@ function MorseOutput({ characters }: MorseDisplayProps): ReactElement {
 export function MorseDisplay({ characters }: MorseDisplayProps): ReactElement {
   if (characters.length === 0) {
     return (
-      <Card background="instrument" style={styles.card}>
-        <Icon icon={SIGNAL_ICONS.morse} color="signal" size={40} />
-        <MutedInstrumentText isCentered>Type a message or pick one above.</MutedInstrumentText>
-      </Card>
+      <InstrumentCard style={styles.card}>
+        <Text variant="title" isCentered>
+          Spell it out in light
+        </Text>
+        <MarkRow code={SOS_CODE} progress={null} />
+        <Text variant="caption" color="textMuted" isCentered>
+          Type a message or pick one above.
+        </Text>
+      </InstrumentCard>
     );
   }
   return (
-    <Card background="instrument" style={styles.card}>
+    <InstrumentCard style={styles.card}>
       <CurrentCharacter characters={characters} />
       <MorseOutput characters={characters} />
       {characters.some(({ code }) => code === null) && (
-        <MutedInstrumentText isCentered>
+        <Text variant="caption" color="textMuted" isCentered>
           Characters marked ? have no Morse code and are not sent.
-        </MutedInstrumentText>
+        </Text>
       )}
-    </Card>
+    </InstrumentCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, minHeight: 152, alignItems: 'center', justifyContent: 'center' },
-  character: { alignSelf: 'stretch', gap: 6, paddingBottom: 4 },
+  card: { flexGrow: 1, gap: 12, minHeight: 152, alignItems: 'center', justifyContent: 'center' },
+  character: { alignSelf: 'stretch', gap: 6 },
   // The spacing keeps consecutive hyphens countable.
   output: { letterSpacing: 2 },
 });

@@ -1,5 +1,6 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useMemo, type ReactElement } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import { DetailScreen } from '../../../common/screen/detail-screen';
 import { ScreenToolsContext } from '../../../common/signals/signal-bar';
@@ -9,14 +10,15 @@ import { useSignalState } from '../../../common/signals/use-signal-state';
 import { useStores } from '../../../common/stores-context';
 import { encodeMorse, hasPlayableCharacter } from '../../../domain/signals/morse-code';
 import { MORSE_MAX_CHARACTERS } from '../../../domain/signals/morse-timeline';
-import { Button } from '../../../ui/button';
 import { Chip } from '../../../ui/chip';
+import { IconTile } from '../../../ui/icon';
 import { Column } from '../../../ui/layout';
 import { ListGroup } from '../../../ui/list';
 import { SwitchRow } from '../../../ui/switch-row';
 import { Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
 import { SCREEN_MARGIN } from '../../../ui/theme';
+import { FlashScreenRow } from '../flash-screen-row';
 import { StartStopButton } from '../start-stop-button';
 import { MorseDisplay } from './morse-display';
 import { SpeedSlider } from './speed-slider';
@@ -46,8 +48,6 @@ export function MorseScreen(): ReactElement {
   const { text, unitDurationMs, isRepeating } = useSignalState((state) => state.morse);
   const isRunning = useSignalState((state) => state.light?.tool === 'morse');
   const characters = useMemo(() => encodeMorse(text), [text]);
-  // Side by side, the two options fit a narrow screen only at the default text size.
-  const isStacked = useWindowDimensions().fontScale > 1;
   const isPlayable = hasPlayableCharacter(characters);
 
   function playMessage(output: Light['output']): void {
@@ -92,24 +92,15 @@ export function MorseScreen(): ReactElement {
             unitDurationMs={unitDurationMs}
             onChange={(durationMs) => signals.updateMorse({ unitDurationMs: durationMs })}
           />
-          <Column gap={10} style={!isStacked && styles.options}>
-            <Column isFlexible={!isStacked}>
-              <ListGroup>
-                <SwitchRow
-                  title="Repeat"
-                  isOn={isRepeating}
-                  onChange={(isOn) => signals.updateMorse({ isRepeating: isOn })}
-                />
-              </ListGroup>
-            </Column>
-            <Button
-              variant="secondary"
-              label="Flash screen"
-              isCompact
-              isDisabled={!isPlayable}
-              onPress={() => playMessage('screen')}
+          <ListGroup>
+            <SwitchRow
+              title="Repeat"
+              leading={<IconTile icon={RotateCw} tone="blue" />}
+              isOn={isRepeating}
+              onChange={(isOn) => signals.updateMorse({ isRepeating: isOn })}
             />
-          </Column>
+            {isPlayable && <FlashScreenRow onPress={() => playMessage('screen')} />}
+          </ListGroup>
         </Column>
       </DetailScreen>
     </ScreenToolsContext>
@@ -117,7 +108,6 @@ export function MorseScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  presets: { marginHorizontal: -SCREEN_MARGIN },
+  presets: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
   presetsContent: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
-  options: { flexDirection: 'row' },
 });

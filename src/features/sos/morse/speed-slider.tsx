@@ -1,11 +1,9 @@
 import Slider from '@react-native-community/slider';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MORSE_UNIT_MS } from '../../../domain/signals/morse-timeline';
-import { IconButton } from '../../../ui/button';
+import { Button } from '../../../ui/button';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useColors } from '../../../ui/theme';
@@ -28,10 +26,12 @@ export function SpeedSlider({ unitDurationMs, onChange }: SpeedSliderProps): Rea
           {unitDurationMs} ms a dot
         </Text>
       </Row>
-      <Row gap={4}>
-        <IconButton
-          icon={Minus}
-          label={`Faster than ${unitDurationMs} ms a dot`}
+      <Row gap={10}>
+        <Button
+          variant="plain"
+          isCompact
+          label="Faster"
+          accessibilityLabel={`Faster than ${unitDurationMs} ms a dot`}
           isDisabled={unitDurationMs <= MORSE_UNIT_MS.minimum}
           onPress={() => onChange(unitDurationMs - STEP_MS)}
         />
@@ -49,9 +49,11 @@ export function SpeedSlider({ unitDurationMs, onChange }: SpeedSliderProps): Rea
             thumbTintColor={colors.primary}
           />
         </View>
-        <IconButton
-          icon={Plus}
-          label={`Slower than ${unitDurationMs} ms a dot`}
+        <Button
+          variant="plain"
+          isCompact
+          label="Slower"
+          accessibilityLabel={`Slower than ${unitDurationMs} ms a dot`}
           isDisabled={unitDurationMs >= MORSE_UNIT_MS.maximum}
           onPress={() => onChange(unitDurationMs + STEP_MS)}
         />
