@@ -12,6 +12,7 @@ export function MessageField({ draft }: { draft: HelpDraft }): ReactElement {
       label="Message"
       note={draft.edit ? 'Edited' : 'Tap to edit'}
       hint="After sending, check that it went through."
+      placeholder="Say what happened and where you are."
       value={draft.text}
       onChangeText={draft.editText}
       maxCharacters={MAX_MESSAGE_CHARACTERS}

@@ -7,8 +7,7 @@ import { Button } from '../../ui/button';
 import type { HelpDraft } from './use-help-draft';
 
 function getRebuildReason({ edit, input }: HelpDraft): string | null {
-  if (!edit) return null;
-  if (edit.text.trim() === '') return 'The message is empty';
+  if (!edit || edit.text.trim() === '') return null;
   if (input.subject === 'companion' && containsMedicalNotes(edit.text, input.medicalNotes)) {
     return 'Your own medical notes are still in the message';
   }

@@ -221,6 +221,15 @@ describe('edits', () => {
     expect(screen.getByText('Your own medical notes are still in the message')).toBeOnTheScreen();
   });
 
+  test('that empty the message can be undone', async () => {
+    await renderApp({ url });
+    await enterText('Message', ' ');
+
+    await pressControl('Restore message');
+
+    expect(getMessage()).toMatch(/^EMERGENCY: I need help\./);
+  });
+
   test('need a confirmation before the sheet closes', async () => {
     const app = await renderApp();
     await pressControl('Share help');

@@ -54,13 +54,11 @@ export function ShareHelpSheet(): ReactElement {
   const footer = (
     <>
       {failure && <SendFailureBanner failure={failure} />}
-      <Button
-        label="Send"
-        icon={Send}
-        variant="danger"
-        isDisabled={isEmpty}
-        onPress={shareMessage}
-      />
+      {isEmpty ? (
+        <Button label="Restore message" onPress={draft.discardEdit} />
+      ) : (
+        <Button label="Send" icon={Send} variant="danger" onPress={shareMessage} />
+      )}
       {!isLargeText && secondaryActions}
     </>
   );
