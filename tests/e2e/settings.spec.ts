@@ -16,7 +16,7 @@ test('shows the notes saved in Settings on the medical card', async ({ preview }
 test('completes a task of "Before you set out"', async ({ preview }) => {
   await preview.open({ url: '/trips' });
 
-  await preview.pressControl(/^Add your name and medical notes/);
+  await preview.pressControl(/^Add name and medical notes/);
   await preview.enterText('Your name', 'Sample Hiker');
   await preview.pressControl('Save');
 

@@ -40,7 +40,8 @@ interface ProgressToggleProps {
 
 function ProgressToggle({ tasks, isExpanded, onPress }: ProgressToggleProps): ReactElement {
   const colors = useColors();
-  const progress = `${tasks.filter((task) => task.isDone).length} of ${tasks.length} done`;
+  const doneCount = tasks.filter((task) => task.isDone).length;
+  const progress = `${doneCount} of ${tasks.length} done`;
   return (
     <Touchable
       label={`All steps, ${progress}`}
@@ -49,10 +50,13 @@ function ProgressToggle({ tasks, isExpanded, onPress }: ProgressToggleProps): Re
       style={[styles.toggle, { borderColor: colors.border }]}
     >
       <Row isFlexible gap={4}>
-        {tasks.map(({ href, isDone }) => (
+        {tasks.map(({ href }, index) => (
           <View
             key={href}
-            style={[styles.segment, { backgroundColor: isDone ? colors.primary : colors.border }]}
+            style={[
+              styles.segment,
+              { backgroundColor: index < doneCount ? colors.primary : colors.border },
+            ]}
           />
         ))}
       </Row>

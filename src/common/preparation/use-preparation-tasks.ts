@@ -49,7 +49,7 @@ export function usePreparationTasks(): PreparationTask[] {
   const isLocationGranted = useIsPermissionGranted('location');
   return [
     {
-      title: 'Add your name and medical notes',
+      title: 'Add name and medical notes',
       reason: 'They go into your help message',
       icon: IdCard,
       href: '/profile',
@@ -71,14 +71,14 @@ export function usePreparationTasks(): PreparationTask[] {
     },
     {
       title: 'Try the flashlight',
-      reason: 'Allow the camera now, not in the dark',
+      reason: 'It needs camera access. Allow it now',
       icon: Flashlight,
       href: '/sos',
       isDone: isCameraGranted,
     },
     {
       title: 'Try your location',
-      reason: 'Allow GPS now, to tell rescuers where you are',
+      reason: 'Allow GPS now, not when you are lost',
       icon: LocateFixed,
       href: '/sos/location',
       isDone: isLocationGranted,

@@ -1,13 +1,11 @@
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useDial } from '../../common/dialing/use-dial';
 import type { Contact } from '../../domain/contact';
 import { IconButton } from '../../ui/button';
 import { IconTile } from '../../ui/icon';
-import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list';
 import { Text } from '../../ui/text';
 import { CONTACT_TYPE_STYLES } from './contact-types';
@@ -47,15 +45,8 @@ export function ContactRow({ contact }: { contact: Contact }): ReactElement {
       }
       onPress={() => dial(contact.phone, contact.name)}
     >
-      <Row gap={0} isWrapping style={styles.details}>
-        <Detail text={label} />
-        <Detail text={contact.phone} />
-      </Row>
+      <Detail text={`${label} · ${contact.phone}`} />
       {contact.note ? <Detail text={contact.note} /> : null}
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  details: { columnGap: 8 },
-});

@@ -56,7 +56,7 @@ function NoMatch(): ReactElement {
       <EmptyState
         image={<IconTile icon={SearchX} tone="neutral" size={88} isRound />}
         title="No country matches"
-        message="Try its name in English, or its two-letter code."
+        message="Try its name in English."
       />
     </View>
   );

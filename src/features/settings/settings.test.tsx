@@ -110,7 +110,7 @@ describe('"Before you set out"', () => {
   test('moves on to the next task once one is done', async () => {
     await renderApp({ url });
 
-    await pressControl(/^Add your name and medical notes/);
+    await pressControl(/^Add name and medical notes/);
     await enterText('Your name', 'Hiker');
     await pressControl('Save');
 
