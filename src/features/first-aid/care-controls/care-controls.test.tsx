@@ -42,6 +42,15 @@ describe('the care bar', () => {
     expect(screen.getAllByRole('button', { name: 'Stop the beat' })).toHaveLength(1);
   });
 
+  test('omits the tourniquet that the handover screen displays', async () => {
+    await renderApp({ url: TOURNIQUET_STEP_URL });
+    await pressControl(RECORD_TOURNIQUET);
+
+    await openHandover();
+
+    expect(screen.queryByRole('button', { name: /^Tourniquet on/ })).toBeNull();
+  });
+
   test('shows the alert of a due timer on another step', async () => {
     const app = await renderApp({ url: BURN_STEP_URL });
     await pressControl('Start timer: Cool the burn');

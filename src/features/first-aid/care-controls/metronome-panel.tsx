@@ -73,15 +73,17 @@ function RunningMetronome({ session }: { session: MetronomeSession }): ReactElem
             <Stopwatch startedAt={session.startedAt} /> of CPR
           </Text>
         </Column>
-        <BreathPauseSwitch mode={session.mode} />
-        <Button
-          label="Stop"
-          accessibilityLabel="Stop the beat"
-          variant="signal"
-          isCompact
-          style={styles.stopButton}
-          onPress={metronome.stopBeat}
-        />
+        <Row style={styles.actions}>
+          <BreathPauseSwitch mode={session.mode} />
+          <Button
+            label="Stop"
+            accessibilityLabel="Stop the beat"
+            variant="signal"
+            isCompact
+            style={styles.stopButton}
+            onPress={metronome.stopBeat}
+          />
+        </Row>
       </Row>
     </Card>
   );
@@ -111,6 +113,7 @@ const styles = StyleSheet.create({
   panel: { paddingVertical: 6, paddingLeft: 8, paddingRight: 10, gap: 2 },
   labels: { flexGrow: 1, flexShrink: 1, flexBasis: '30%' },
   wideLabels: { flexGrow: 1, flexShrink: 1, flexBasis: '70%' },
+  actions: { alignItems: 'stretch', marginLeft: 'auto' },
   stopButton: { paddingHorizontal: 10 },
   modeSwitch: {
     alignItems: 'center',

@@ -43,6 +43,6 @@ export function TriageCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 12, paddingRight: 6 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
   tile: { padding: 10, borderRadius: RADIUS.small },
 });

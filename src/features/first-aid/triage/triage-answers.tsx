@@ -77,7 +77,7 @@ function AnswerButtons({ node }: { node: TriageNode }): ReactElement {
             onPress={() => chooseAnswer(target)}
             style={styles.mainAnswer}
           >
-            <Text variant="title" color="onPrimary">
+            <Text variant="title" color="onPrimary" maxFontSizeMultiplier={1.2}>
               {label}
             </Text>
           </TouchableCard>

@@ -22,10 +22,11 @@ import { TriageAnswers } from './triage-answers';
 function TriagePrompt({ node }: { node: TriageNode }): ReactElement {
   const isLargeText = useIsLargeText();
   // A prompt that has the screen to itself is centered below its icon.
-  const isCentered = node.type === 'question' && !node.imageAsset && !isLargeText;
+  const isCentered = node.type !== 'choice' && !node.imageAsset && !isLargeText;
+  const tone = node.type === 'action' ? 'red' : 'amber';
   return (
     <Column gap={8} style={isCentered && styles.centeredPrompt}>
-      {isCentered && <IconTile icon={GUIDE_ICONS[node.icon]} tone="amber" size={112} isRound />}
+      {isCentered && <IconTile icon={GUIDE_ICONS[node.icon]} tone={tone} size={112} isRound />}
       <Text
         variant="largeTitle"
         role="heading"
@@ -42,7 +43,10 @@ function TriagePrompt({ node }: { node: TriageNode }): ReactElement {
 }
 
 function TriageStep({ node }: { node: TriageNode }): ReactElement {
-  const isFooterUsed = !useIsLargeText() && node.type !== 'choice';
+  const isLargeText = useIsLargeText();
+  // With large text, a footer with a fourth answer would hide the hint.
+  const hasOtherAnswer = node.type === 'question' && node.otherAnswer !== undefined;
+  const isFooterUsed = node.type !== 'choice' && !(isLargeText && hasOtherAnswer);
   const answers = <TriageAnswers node={node} />;
   const guideIds = node.type === 'action' ? node.guideIds : [];
   const guides = guideIds.flatMap((guideId) => findFirstAidGuide(guideId) ?? []);
