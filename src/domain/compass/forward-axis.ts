@@ -2,7 +2,7 @@ import type { Vector3 } from '../motion-sample';
 import { getHorizontalDirection, interpolate, normalize, ZERO_VECTOR } from './vector';
 
 const CAMERA_AXIS: Vector3 = { x: 0, y: 0, z: -1 };
-/** Sines of the sideways tilt over which the camera axis takes over, and over which it lets go. */
+/** Sines of the sideways tilt over which the weight of the camera axis rises, and over which it falls. */
 const LANDSCAPE_ENTRY = { start: 0.5, end: 0.8 };
 const LANDSCAPE_EXIT = { start: 0.1, end: 0.2 };
 

@@ -34,9 +34,9 @@ const HEADING_BIAS_DEVIATION = toRadians(0.2);
 /** A large bias has turned `north` for about this long by the time it is found. */
 const BIAS_DETECTION_SECONDS = 5;
 /** A field this far from `north` has half the weight (Cauchy loss). */
-const OUTLIER_OFFSET = toRadians(20);
+const OUTLIER_OFFSET_RADIANS = toRadians(20);
 /** A field further from `north` counts only once it has become a lasting change. */
-const MAX_OFFSET = toRadians(50);
+const MAX_OFFSET_RADIANS = toRadians(50);
 
 export interface HeadingReading {
   timestampMs: number;
@@ -59,7 +59,7 @@ type FuseSample = (
   seconds: number,
 ) => Attitude;
 
-function isEarthlike(field: Vector3): boolean {
+function hasEarthStrength(field: Vector3): boolean {
   const strength = vector.getLength(field);
   return strength > MIN_FIELD_MICROTESLA && strength < MAX_FIELD_MICROTESLA;
 }
@@ -71,7 +71,7 @@ function createGyroscopeFusion(initialRate: Vector3): FuseSample {
   const fieldChangeDetector = createFieldChangeDetector();
   let bias = vector.ZERO_VECTOR;
   let previousRate = initialRate;
-  let previousOffset = 0;
+  let previousOffsetRadians = 0;
 
   function integrateRate(attitude: Attitude, rate: Vector3, seconds: number): Attitude {
     const meanRate = vector.addScaled(vector.interpolate(previousRate, rate, 0.5), bias, -1);
@@ -95,26 +95,31 @@ function createGyroscopeFusion(initialRate: Vector3): FuseSample {
 
   function correctNorth(attitude: Attitude, field: Vector3, seconds: number): Attitude {
     const { up, north } = attitude;
-    const offset = vector.getAngleAbout(up, north, field);
-    const drift = toRadians(getTurnDegrees(toDegrees(previousOffset), toDegrees(offset)));
-    const biasCorrection = biasLimiter.update(bias, up, drift, seconds);
+    const offsetRadians = vector.getAngleAbout(up, north, field);
+    const driftRadians = toRadians(
+      getTurnDegrees(toDegrees(previousOffsetRadians), toDegrees(offsetRadians)),
+    );
+    const biasCorrection = biasLimiter.update(bias, up, driftRadians, seconds);
     bias = vector.addScaled(bias, up, biasCorrection);
     headingDrift.predict(0, (biasCorrection * BIAS_DETECTION_SECONDS) ** 2);
 
-    let turn = toRadians(fieldChangeDetector.update(toDegrees(offset), seconds));
-    if (turn === 0 && Math.abs(offset) < MAX_OFFSET) {
-      const variance = (FIELD_NOISE ** 2 / seconds) * (1 + (offset / OUTLIER_OFFSET) ** 2);
+    let turnRadians = toRadians(fieldChangeDetector.update(toDegrees(offsetRadians), seconds));
+    if (turnRadians === 0 && Math.abs(offsetRadians) < MAX_OFFSET_RADIANS) {
+      const variance =
+        (FIELD_NOISE ** 2 / seconds) * (1 + (offsetRadians / OUTLIER_OFFSET_RADIANS) ** 2);
       const { angleGain, biasGain } = headingDrift.correct(variance);
-      bias = vector.addScaled(bias, up, offset * biasGain);
-      turn = offset * angleGain;
+      bias = vector.addScaled(bias, up, offsetRadians * biasGain);
+      turnRadians = offsetRadians * angleGain;
     }
-    previousOffset = offset - turn;
-    return rotateAttitude(attitude, up, turn);
+    previousOffsetRadians = offsetRadians - turnRadians;
+    return rotateAttitude(attitude, up, turnRadians);
   }
 
   return (attitude, { acceleration, magneticField }, rate, seconds) => {
     const leveled = correctTilt(integrateRate(attitude, rate, seconds), acceleration, seconds);
-    return isEarthlike(magneticField) ? correctNorth(leveled, magneticField, seconds) : leveled;
+    return hasEarthStrength(magneticField)
+      ? correctNorth(leveled, magneticField, seconds)
+      : leveled;
   };
 }
 
@@ -143,7 +148,7 @@ export function createHeadingFilter(): HeadingFilter {
       fuseSample = null;
     }
     // Fusion starts from a usable field, so that a start beside a magnet leaves no trace.
-    if (rate && !fuseSample && isEarthlike(magneticField)) {
+    if (rate && !fuseSample && hasEarthStrength(magneticField)) {
       attitude = measureAttitude(acceleration, magneticField);
       fuseSample = createGyroscopeFusion(rate);
     }
