@@ -56,3 +56,26 @@ test('Morse plays a typed message once', async ({ preview }) => {
   await expect(preview.getControl('Stop')).toBeVisible();
   await expect(preview.getControl('Play')).toBeVisible({ timeout: 15_000 });
 });
+
+test('the strobe outlasts first aid, a call and the help message at 15% battery', async ({
+  preview,
+}) => {
+  await preview.open({
+    url: '/sos',
+    settings: { cameraPermission: 'granted', locationPermission: 'granted', batteryPercent: 15 },
+  });
+  await preview.pressControl('Start');
+  await preview.pressControl('Back');
+  await preview.pressControl(/^Call 120/);
+  await preview.pressSystemButton('Return to the app');
+  await preview.pressTab('First Aid');
+  await preview.pressControl(/^Heavy bleeding/);
+  await preview.pressControl('Share help');
+  await preview.pressControl('Send');
+  await expect(preview.systemScreen).toContainText('30.13215 N');
+  await preview.pressSystemButton('Return to the app');
+
+  await preview.pressControl('Strobe on. Battery at 15%');
+
+  await expect(preview.getText('Signalling until you stop it')).toBeVisible();
+});

@@ -5,7 +5,7 @@ import type { PositionFix } from '../../domain/position';
 import type { PermissionStatus } from '../../services/permissions';
 import type { Services } from '../../services/services';
 
-/** The GPS rests between requests to save battery. */
+/** The GPS is idle between requests, which saves battery. */
 const REFRESH_DELAY_MS = 30_000;
 const RETRY_DELAY_MS = 5_000;
 /** A first fix is often coarse, and improves within seconds. */

@@ -166,6 +166,17 @@ describe('white flash', () => {
     expect(selectIsLit(signals.store.getState())).toBe(true);
   });
 
+  test('starts a Morse message again when it replaces the torch', async () => {
+    const { signals, startLight } = await startSignals();
+    signals.updateMorse({ text: 'HELP' });
+    await startLight('morse');
+    await jest.advanceTimersByTimeAsync(3_000);
+
+    signals.startLight({ tool: 'morse', output: 'screen' });
+
+    expect(signals.store.getState().morseStep?.characterIndex).toBe(0);
+  });
+
   test('restores the brightness afterwards', async () => {
     const { device, signals, startLight } = await startSignals();
     await startLight('strobe', 'screen');

@@ -14,6 +14,7 @@ import {
   selectIsRunning,
   selectReadyLightTool,
   type CurrentStep,
+  type Light,
   type SignalState,
   type SignalStore,
   type TorchFailure,
@@ -45,11 +46,12 @@ function runDistressTimeline(store: SignalStore): () => void {
   );
 }
 
-function selectPlayingMessage(state: SignalState): MorseMessage | null {
-  if (selectReadyLightTool(state) !== 'morse') return null;
-  if (state.light?.output === 'torch') return state.morse;
-  const unitDurationMs = Math.max(state.morse.unitDurationMs, WHITE_FLASH_MIN_UNIT_MS);
-  return { ...state.morse, unitDurationMs };
+/** Includes the output, so that a change of output starts the message again. */
+function selectPlayingMessage(state: SignalState): (MorseMessage & Light) | null {
+  const { light, morse } = state;
+  if (!light || selectReadyLightTool(state) !== 'morse') return null;
+  const minUnitMs = light.output === 'screen' ? WHITE_FLASH_MIN_UNIT_MS : 0;
+  return { ...morse, ...light, unitDurationMs: Math.max(morse.unitDurationMs, minUnitMs) };
 }
 
 function runMorseTimeline(store: SignalStore): () => void {

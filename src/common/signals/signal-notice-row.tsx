@@ -82,7 +82,7 @@ export function SignalNoticeRow({ notice }: { notice: SignalNotice }): ReactElem
         </Text>
       ) : null}
       {!areActionsInline && buttons.length > 0 && (
-        <Row isWrapping gap={0} style={[styles.detail, styles.actions]}>
+        <Row isWrapping gap={14} style={styles.detail}>
           {buttons}
         </Row>
       )}
@@ -94,5 +94,4 @@ const styles = StyleSheet.create({
   notice: { paddingVertical: 3, paddingLeft: 14 },
   title: { flex: 1, paddingRight: 6 },
   detail: { paddingRight: 8, paddingBottom: 6 },
-  actions: { columnGap: 16 },
 });
