@@ -48,7 +48,7 @@ export interface HeadingReading {
   fieldOffsetDegrees: number;
 }
 
-export interface HeadingFilter {
+interface HeadingFilter {
   update(sample: MotionSample): HeadingReading;
 }
 

@@ -1,7 +1,7 @@
 const CARDINAL_LABELS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 const SECTOR_DEGREES = 360 / CARDINAL_LABELS.length;
 
-export type CardinalLabel = (typeof CARDINAL_LABELS)[number];
+type CardinalLabel = (typeof CARDINAL_LABELS)[number];
 
 export function toDegrees(radians: number): number {
   return (radians * 180) / Math.PI;

@@ -13,7 +13,7 @@ const SHOW_DELAY_MS = 500;
 const CLEAR_DELAY_MS = 2000;
 const SMOOTHING_MS = 500;
 
-export interface InterferenceDetector {
+interface InterferenceDetector {
   /** Returns whether to show the figure-8 message. `expectedField` is `null` without a position. */
   update(reading: HeadingReading, expectedField: GeomagneticField | null): boolean;
 }
