@@ -28,7 +28,7 @@ export function RecordingPanel({ recorder }: { recorder: VoiceRecorder }): React
           </Text>
         </Column>
       </Row>
-      <Button label="Stop" icon={Square} onPress={recorder.stopRecording} />
+      <Button label="Stop" icon={Square} onPress={recorder.handleStopPress} />
     </>
   );
 }

@@ -105,3 +105,29 @@ test('reports a recorder that fails to start', async () => {
 
   expect(recorder.state.getState()).toMatchObject({ status: 'idle', notice: 'failed' });
 });
+
+test('keeps recording when a double tap on "Record voice" lands on Stop', async () => {
+  const { device, recorder } = await runRecording(200);
+
+  recorder.handleStopPress();
+
+  expect(device.getState().isRecording).toBe(true);
+});
+
+test.each([
+  [200, false],
+  [600, true],
+])(
+  'for a tap on "Record voice" %i ms after Stop, recording is %s',
+  async (delayMs, isRecordingExpected) => {
+    const { device, recorder, completion } = await runRecording(3000);
+    recorder.handleStopPress();
+    await completion;
+    jest.advanceTimersByTime(delayMs);
+
+    void recorder.recordClip(async () => true);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(device.getState().isRecording).toBe(isRecordingExpected);
+  },
+);

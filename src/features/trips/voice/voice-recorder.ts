@@ -6,6 +6,8 @@ import type { Recording, RecordingProgress } from '../../../services/audio';
 import type { Services } from '../../../services/services';
 
 export const MAX_RECORDING_SEC = 300;
+/** "Record voice" and Stop replace each other, so the second tap of a double tap is ignored. */
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface RecorderState {
   status: 'idle' | 'starting' | 'recording';
@@ -23,6 +25,8 @@ export interface VoiceRecorder {
   recordClip(confirmStart: () => Promise<boolean>): Promise<void>;
   /** Saves a running recording, and cancels one that has not started. */
   stopRecording(): void;
+  /** `stopRecording`, unless the press is the second of a double tap. */
+  handleStopPress(): void;
   refreshPermission(): Promise<void>;
 }
 
@@ -42,6 +46,20 @@ export function createVoiceRecorder(
   }));
   let recording: Recording | null = null;
   let isStopRequested = false;
+  let lastPressAt = 0;
+
+  /** Returns `false` for the second press of a double tap. */
+  function acceptPress(): boolean {
+    // The absolute value accepts a press after the clock was set back.
+    if (Math.abs(Date.now() - lastPressAt) < DOUBLE_TAP_INTERVAL_MS) return false;
+    lastPressAt = Date.now();
+    return true;
+  }
+
+  function stopRecording(): void {
+    isStopRequested = true;
+    recording?.stop();
+  }
 
   async function requestMicrophone(): Promise<boolean> {
     const isGranted = (await permissions.requestPermission('microphone')) === 'granted';
@@ -93,16 +111,16 @@ export function createVoiceRecorder(
   return {
     state,
     async recordClip(confirmStart) {
-      if (state.getState().status !== 'idle') return;
+      if (state.getState().status !== 'idle' || !acceptPress()) return;
       isStopRequested = false;
       state.setState({ status: 'starting', notice: null });
       const canStart = (await requestMicrophone()) && (await confirmStart()) && !isStopRequested;
       if (canStart) await captureClip();
       else state.setState({ status: 'idle' });
     },
-    stopRecording() {
-      isStopRequested = true;
-      recording?.stop();
+    stopRecording,
+    handleStopPress() {
+      if (acceptPress()) stopRecording();
     },
     async refreshPermission() {
       const status = await permissions.getStatus('microphone');
