@@ -69,7 +69,7 @@ captureState('trips-detail-longest-text', {
   async arrange(preview) {
     await preview.pressControl('New trip');
     await preview.enterText('Title', LONGEST_TITLE);
-    await preview.enterText('Notes', `黄山 🏔️ "North" route\n${'W'.repeat(60)}`);
+    await preview.enterText('Notes', `黄山 🏔️ "North" route\n${'Hut on night four. '.repeat(100)}`);
     await preview.pressControl('Make active', 'switch');
     await preview.pressControl('Save');
     await preview.pressControl(new RegExp(`^${LONGEST_TITLE}`));

@@ -5,12 +5,7 @@ import { router } from 'expo-router';
 import { advanceTime, enterText, pressControl } from '../../../tests/support/render-app';
 import { selectColumn } from '../../database/test-support/trip-builders';
 import { toCalendarDate } from '../../domain/trips/calendar-date';
-import {
-  choosePhotoAction,
-  chooseTripOption,
-  navigateTo,
-  renderTrips,
-} from './test-support/render-trips';
+import { chooseTripOption, navigateTo, renderTrips } from './test-support/render-trips';
 
 const STATUS_QUERY = "SELECT id || ':' || status FROM trips ORDER BY id";
 const MICROPHONE_GRANTED = { microphonePermission: 'granted' as const };
@@ -76,6 +71,14 @@ describe('trip form', () => {
     expect(selectColumn(app.disk, 'SELECT title FROM trips')).toEqual(['Lake camp']);
   });
 
+  test('says beside Save that a field is invalid', async () => {
+    await renderTrips({ trips: [], url: '/trip-form' });
+
+    await pressControl('Save');
+
+    expect(screen.getByText('Check the fields above.')).toBeOnTheScreen();
+  });
+
   test('asks before discarding changes', async () => {
     const app = await openFilledForm();
 
@@ -132,19 +135,6 @@ describe('trip detail', () => {
     await app.closeSystemScreen(false);
 
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Spring is dry');
-  });
-
-  test('saves a failed photo through "Try again" after the user left the trip', async () => {
-    const app = await renderTrips({ settings: { storage: 'full' } });
-    await choosePhotoAction('Pick from library');
-    await app.closeSystemScreen(true);
-    await pressControl('Back');
-    await app.setDeviceState({ storage: 'working' });
-    await navigateTo('/trips/trip');
-
-    await pressControl('Try again');
-
-    expect(screen.getByRole('button', { name: /^Photo from/ })).toBeOnTheScreen();
   });
 
   test('asks to stop a sounding whistle before recording', async () => {

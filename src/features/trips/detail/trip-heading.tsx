@@ -13,6 +13,7 @@ import { Column, Row } from '../../../ui/layout';
 import { Tag } from '../../../ui/tag';
 import { Text } from '../../../ui/text';
 import { STATUS_TAGS } from '../trip-status';
+import { TripNotes } from './trip-notes';
 import type { TripActions } from './use-trip-actions';
 
 function DetailLine({ icon, text }: { icon: IconComponent; text: string }): ReactElement {
@@ -49,7 +50,7 @@ export function TripHeading({ trip, today, actions, isRecording }: TripHeadingPr
           <DetailLine icon={Clock} text={`Back by ${expectedReturn}`} />
         ) : null}
       </Column>
-      {trip.notes ? <Text selectable>{trip.notes}</Text> : null}
+      {trip.notes ? <TripNotes notes={trip.notes} /> : null}
       {suggestedActions.length > 0 && (
         <Row isWrapping style={styles.actions}>
           {suggestedActions.map((name) => (

@@ -18,6 +18,7 @@ import {
 import { useServices } from '../../../services/services-context';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
+import { FieldError } from '../../../ui/field';
 import { IconTile } from '../../../ui/icon';
 import { SwitchRow } from '../../../ui/switch-row';
 import { TextField } from '../../../ui/text-field';
@@ -40,11 +41,11 @@ function getInitialValues(trip: Trip | undefined, today: string): TripFormValues
 /** Says what the switch's position leads to, because a planned trip also activates by itself. */
 function describeActivation(values: TripFormValues, isEnded: boolean, today: string): string {
   if (values.shouldActivate) return 'Logs the guides and SOS tools you use from now on.';
-  if (isEnded) return 'Left off, this trip stays ended.';
-  if (values.endDate !== null && values.endDate < today) return 'Left off, it stays inactive.';
+  if (isEnded) return 'If left off, this trip stays ended.';
+  if (values.endDate !== null && values.endDate < today) return 'If left off, it stays inactive.';
   return values.startDate > today
-    ? 'Left off, it starts by itself on its start date.'
-    : 'Left off, it starts by itself when you next open the app.';
+    ? 'If left off, it starts on its start date.'
+    : 'If left off, it starts when you next open the app.';
 }
 
 function TripForm({ trip }: { trip?: Trip }): ReactElement {
@@ -79,6 +80,8 @@ function TripForm({ trip }: { trip?: Trip }): ReactElement {
       footer={
         <>
           <SaveErrorBanner title="The trip was not saved" error={form.saveError} />
+          {/* On a small phone, the invalid field can be scrolled out of view. */}
+          {Object.keys(errors).length > 0 && <FieldError message="Check the fields above." />}
           <Button label="Save" onPress={form.submit} />
         </>
       }

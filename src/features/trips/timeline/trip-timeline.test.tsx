@@ -16,7 +16,7 @@ import { useDatabase } from '../../../database/database-context';
 import { listTimelinePage } from '../../../database/timeline';
 import { usePagedQuery } from '../../../database/use-paged-query';
 import { groupTimeline } from '../../../domain/trips/timeline';
-import { choosePhotoAction, renderTrips } from '../test-support/render-trips';
+import { choosePhotoAction, navigateTo, renderTrips } from '../test-support/render-trips';
 import { createClipPlayback } from '../voice/clip-playback';
 import { TimelineRowView } from './timeline-row-view';
 
@@ -87,6 +87,19 @@ test('decodes a grid photo at its display size, without a disk cache', async () 
   expect(image.props).toMatchObject({ allowDownscaling: true, cachePolicy: 'memory' });
 });
 
+test('saves a failed photo through "Try again" after the user left the trip', async () => {
+  const app = await renderTrips({ settings: { storage: 'full' } });
+  await choosePhotoAction('Pick from library');
+  await app.closeSystemScreen(true);
+  await pressControl('Back');
+  await app.setDeviceState({ storage: 'working' });
+  await navigateTo('/trips/trip');
+
+  await pressControl('Try again');
+
+  expect(screen.getByRole('button', { name: /^Photo from/ })).toBeOnTheScreen();
+});
+
 test('shows "File missing" for a photo and a clip without files', async () => {
   await renderTrips({
     async seed({ disk, mediaStore }) {
@@ -124,6 +137,16 @@ test('opens a photo that was added after the viewer was last open', async () => 
   await pressControl('Photo from 07:30');
 
   expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+});
+
+test('collapses long trip notes above the log until the user expands them', async () => {
+  await renderTrips({ trips: [{ notes: 'Hut on night four. '.repeat(100) }] });
+  const getLineLimit = () => screen.getByText(/^Hut on night four/).props.numberOfLines;
+  const collapsedLineLimit = getLineLimit();
+
+  await pressControl('Show all notes');
+
+  expect([collapsedLineLimit, getLineLimit()]).toEqual([3, undefined]);
 });
 
 function listMountedRows() {

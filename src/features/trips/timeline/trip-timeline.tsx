@@ -17,7 +17,7 @@ const INITIAL_ROW_COUNT = 8;
 
 const EMPTY_MESSAGES: Record<TripStatus, string> = {
   planned: 'Once this trip is active, the guides and SOS tools you use will appear here too.',
-  active: 'Add a note, a voice note or a photo. The guides and SOS tools you use appear here too.',
+  active: 'Add a note or a photo. The guides and SOS tools you use appear here too.',
   ended: 'You can still add notes, voice notes and photos.',
 };
 
