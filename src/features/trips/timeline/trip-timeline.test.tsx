@@ -1,4 +1,5 @@
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 import { Image } from 'expo-image';
 import { Profiler } from 'react';
 
@@ -147,6 +148,18 @@ test('collapses long trip notes above the log until the user expands them', asyn
   await pressControl('Show all notes');
 
   expect([collapsedLineLimit, getLineLimit()]).toEqual([3, undefined]);
+});
+
+test('updates the day headings on a return to the foreground the next day', async () => {
+  const app = await renderTrips({
+    seed: ({ disk, mediaStore }) => mediaStore.saveMedia([capturePhoto(disk, 'photo')]),
+  });
+  await app.setDeviceState({ visibility: 'background' });
+  jest.setSystemTime(addDays(Date.now(), 1));
+
+  await app.setDeviceState({ visibility: 'foreground' });
+
+  expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
 });
 
 function listMountedRows() {
