@@ -5,7 +5,7 @@ export function useCopyText(): (text: string) => Promise<void> {
   const { clipboard, haptics, toasts } = useServices();
   return async function copyText(text) {
     const isCopied = (await clipboard.copyText(text)) === 'copied';
-    haptics.playEffect(isCopied ? 'success' : 'alert');
+    if (isCopied) haptics.playEffect('success');
     toasts.showToast(isCopied ? 'Copied' : 'Could not copy');
   };
 }

@@ -71,7 +71,9 @@ export function LocationOption({ draft }: { draft: HelpDraft }): ReactElement {
       <Card isFlush>
         <ListRow
           title="Add my location"
-          subtitle={isBlocked ? 'Access is off. Allow it in Settings' : 'GPS works without signal'}
+          subtitle={
+            isBlocked ? 'Location is off. Switch it on in Settings' : 'GPS works without signal'
+          }
           leading={<IconTile icon={notice.icon} tone={notice.tone} />}
           trailingIcon={isBlocked ? undefined : Plus}
           onPress={() => {

@@ -1,12 +1,10 @@
-import { router } from 'expo-router';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { hasCareEvents } from '../../../common/care/care-log';
+import { HandoverRow } from '../../../common/care/handover-row';
 import { useStores } from '../../../common/stores-context';
-import { IconTile } from '../../../ui/icon';
-import { ListGroup, ListRow } from '../../../ui/list';
+import { ListGroup } from '../../../ui/list';
 
 /** Renders nothing while the care log is empty. */
 export function HandoverLink(): ReactElement | null {
@@ -14,12 +12,7 @@ export function HandoverLink(): ReactElement | null {
   if (!hasEvents) return null;
   return (
     <ListGroup>
-      <ListRow
-        title="Show to rescuers"
-        subtitle="What was done, and when"
-        leading={<IconTile icon={ClipboardList} tone="green" />}
-        onPress={() => router.navigate('/handover')}
-      />
+      <HandoverRow />
     </ListGroup>
   );
 }

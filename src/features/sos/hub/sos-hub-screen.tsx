@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Compass from 'lucide-react-native/icons/compass';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 
+import { HandoverRow } from '../../../common/care/handover-row';
 import { EmergencyCallButton } from '../../../common/dialing/emergency-call-button';
 import { TabScreen } from '../../../common/screen/tab-screen';
 import { ScreenToolsContext } from '../../../common/signals/signal-bar';
@@ -78,12 +78,7 @@ function HubRows(): ReactElement {
         leading={<IconTile icon={HeartPulse} tone="red" />}
         onPress={() => router.navigate('/medical-card')}
       />
-      <ListRow
-        title="Show to rescuers"
-        subtitle="First aid given, and when"
-        leading={<IconTile icon={ClipboardList} tone="green" />}
-        onPress={() => router.navigate('/handover')}
-      />
+      <HandoverRow />
     </ListGroup>
   );
 }
