@@ -3,9 +3,8 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconComponent } from './icon';
-import { Column } from './layout';
-import { Text } from './text';
-import { RADIUS, useColors, useIsLargeText } from './theme';
+import { RowContent, type RowContentProps } from './row-content';
+import { RADIUS, useColors } from './theme';
 import { Touchable } from './touchable';
 
 interface ListCellProps {
@@ -44,25 +43,18 @@ export function ListGroup({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-interface ListRowProps {
-  title: string;
-  subtitle?: string;
+interface ListRowProps extends RowContentProps {
   /** Defaults to the title and the subtitle. */
   label?: string;
   role?: 'button' | 'link';
-  /** Decorative; omitted with large text. */
-  leading?: ReactNode;
   trailingIcon?: IconComponent | null;
   /** A separate control at the end of the row, in place of `trailingIcon`. */
   action?: ReactNode;
-  /** Content below the subtitle. */
-  children?: ReactNode;
   onPress: () => void;
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, action, role = 'button', trailingIcon = ChevronRight } = props;
-  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.row, action !== undefined && styles.rowWithAction]}>
       <Touchable
@@ -71,16 +63,7 @@ export function ListRow(props: ListRowProps): ReactElement {
         onPress={() => props.onPress()}
         style={styles.target}
       >
-        {!isLargeText && props.leading}
-        <Column isFlexible gap={1}>
-          <Text isStrong>{title}</Text>
-          {subtitle ? (
-            <Text variant="caption" color="textMuted">
-              {subtitle}
-            </Text>
-          ) : null}
-          {props.children}
-        </Column>
+        <RowContent {...props} />
         {!action && trailingIcon && <Icon icon={trailingIcon} />}
       </Touchable>
       {action}

@@ -1,16 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Column } from './layout';
-import { Text } from './text';
-import { RADIUS, useColors, useIsLargeText } from './theme';
+import { RowContent, type RowContentProps } from './row-content';
+import { RADIUS, useColors } from './theme';
 import { Touchable } from './touchable';
 
-interface SwitchRowProps {
-  title: string;
-  subtitle?: string;
-  /** Decorative; omitted with large text. */
-  leading?: ReactNode;
+interface SwitchRowProps extends RowContentProps {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }
@@ -19,7 +14,6 @@ interface SwitchRowProps {
 export function SwitchRow(props: SwitchRowProps): ReactElement {
   const { title, subtitle, isOn } = props;
   const colors = useColors();
-  const isLargeText = useIsLargeText();
   const trackStyle = isOn
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
     : { backgroundColor: colors.surfaceMuted, borderColor: colors.textMuted };
@@ -32,15 +26,7 @@ export function SwitchRow(props: SwitchRowProps): ReactElement {
       onPress={() => props.onChange(!isOn)}
       style={styles.row}
     >
-      {!isLargeText && props.leading}
-      <Column isFlexible gap={1}>
-        <Text isStrong>{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" color="textMuted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
+      <RowContent {...props} />
       <View style={[styles.track, trackStyle]}>
         <View
           style={[

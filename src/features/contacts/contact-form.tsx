@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
+import { FormFooter } from '../../common/forms/form-footer';
 import { SaveErrorBanner } from '../../common/forms/save-error-banner';
 import { useForm } from '../../common/forms/use-form';
 import { SheetScreen } from '../../common/screen/sheet-screen';
@@ -66,12 +67,7 @@ export function ContactForm({ title, contact }: ContactFormProps): ReactElement 
       return 'saved';
     },
   });
-  const footer = (
-    <>
-      <SaveErrorBanner title="The contact was not saved" error={form.saveError} />
-      <Button label="Save" onPress={form.submit} />
-    </>
-  );
+  const footer = <FormFooter form={form} failureTitle="The contact was not saved" />;
   return (
     <SheetScreen title={title} footer={footer}>
       <ContactFields form={form} />

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { DatabaseFallback } from '../../common/database-gate';
-import { SaveErrorBanner } from '../../common/forms/save-error-banner';
+import { FormFooter } from '../../common/forms/form-footer';
 import { useForm } from '../../common/forms/use-form';
 import { SheetScreen } from '../../common/screen/sheet-screen';
 import { useProfile, useUpdateProfile } from '../../database/profile-hooks';
 import { getProfileFormValues, profileFormSchema } from '../../domain/contacts/profile-form-schema';
 import type { Profile } from '../../domain/profile';
-import { Button } from '../../ui/button';
 import { ProfileFields } from './profile-fields';
 
 const TITLE = 'Your details';
@@ -22,12 +21,7 @@ function ProfileForm({ profile }: { profile: Profile }): ReactElement {
       return 'saved';
     },
   });
-  const footer = (
-    <>
-      <SaveErrorBanner title="Your details were not saved" error={form.saveError} />
-      <Button label="Save" onPress={form.submit} />
-    </>
-  );
+  const footer = <FormFooter form={form} failureTitle="Your details were not saved" />;
   return (
     <SheetScreen title={TITLE} footer={footer}>
       <ProfileFields values={form.values} onChange={form.setValue} />

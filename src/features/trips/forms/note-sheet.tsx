@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { FormFooter } from '../../../common/forms/form-footer';
 import { SaveErrorBanner } from '../../../common/forms/save-error-banner';
 import { useForm } from '../../../common/forms/use-form';
 import { SheetScreen } from '../../../common/screen/sheet-screen';
@@ -46,12 +47,7 @@ function NoteForm({ title, note, writeNote }: NoteFormProps): ReactElement {
   return (
     <SheetScreen
       title={title}
-      footer={
-        <>
-          <SaveErrorBanner title="The note was not saved" error={form.saveError} />
-          <Button label="Save" onPress={form.submit} />
-        </>
-      }
+      footer={<FormFooter form={form} failureTitle="The note was not saved" />}
     >
       <TextField
         label="Note"

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
 import { useState, type ReactElement } from 'react';
 
-import { SaveErrorBanner } from '../../../common/forms/save-error-banner';
+import { FormFooter } from '../../../common/forms/form-footer';
 import { useForm } from '../../../common/forms/use-form';
 import { SheetScreen } from '../../../common/screen/sheet-screen';
 import { useDatabase } from '../../../database/database-context';
@@ -16,9 +16,7 @@ import {
   type TripFormValues,
 } from '../../../domain/trips/trip-schemas';
 import { useServices } from '../../../services/services-context';
-import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
-import { FieldError } from '../../../ui/field';
 import { IconTile } from '../../../ui/icon';
 import { SwitchRow } from '../../../ui/switch-row';
 import { TextField } from '../../../ui/text-field';
@@ -77,14 +75,7 @@ function TripForm({ trip }: { trip?: Trip }): ReactElement {
   return (
     <SheetScreen
       title={trip ? 'Edit trip' : 'New trip'}
-      footer={
-        <>
-          <SaveErrorBanner title="The trip was not saved" error={form.saveError} />
-          {/* On a small phone, the invalid field can be scrolled out of view. */}
-          {Object.keys(errors).length > 0 && <FieldError message="Check the fields above." />}
-          <Button label="Save" onPress={form.submit} />
-        </>
-      }
+      footer={<FormFooter form={form} failureTitle="The trip was not saved" />}
     >
       <TextField
         label="Title"
