@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { transform, transformIgnorePatterns } = require('jest-expo/ios/jest-preset');
 
 const ES_MODULE_PACKAGES = ['lucide-react-native', 'stemmer', 'suncalc', 'magvar', 'mgrs'];
@@ -20,6 +22,8 @@ const platformConfig = {
 module.exports = {
   // The first test of a file pays for a cold transform of the whole app.
   testTimeout: 120_000,
+  // Jest's default leaves one core idle, which on two cores doubles the run time.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     {
       ...sharedConfig,

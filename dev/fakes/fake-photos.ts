@@ -10,7 +10,7 @@ const PHOTO_PALETTES = [
 ];
 
 /** A small landscape, as a data URI, that differs with `photoIndex`. */
-export function createPhotoContent(photoIndex: number): string {
+function createPhotoContent(photoIndex: number): string {
   const palette = PHOTO_PALETTES[photoIndex % PHOTO_PALETTES.length];
   const peakX = 90 + ((photoIndex * 70) % 200);
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="900" viewBox="0 0 400 300">

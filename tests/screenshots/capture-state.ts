@@ -67,8 +67,8 @@ export function captureState(name: string, state: ScreenState = {}) {
   test(name, async ({ page, preview }) => {
     await enableFontScale(page);
     await preview.open(state);
-    await page.addStyleTag({ content: '.panel-toggle, .indicators { display: none }' });
     await state.arrange?.(preview);
+    await page.addStyleTag({ content: '.panel-toggle, .indicators { display: none }' });
 
     for (const variant of DISPLAY_VARIANTS) {
       await applyDisplayVariant(page, variant);

@@ -1,5 +1,3 @@
-import 'react-native-gesture-handler/jestSetup';
-
 import { Dimensions } from 'react-native';
 
 // The preset's window has a `fontScale` of 2, which selects the large text layouts.

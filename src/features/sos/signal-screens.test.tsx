@@ -252,6 +252,7 @@ describe('during a trip', () => {
 
     expect(app.device.getState()).toMatchObject({ isRecording: true, isWhistleSounding: false });
     // A recording left running would be saved after the database has closed.
+    await advanceTime(2000);
     await pressControl(/^Stop/);
   });
 

@@ -7,7 +7,8 @@ import {
   navigateTo,
   renderTrips,
 } from '../../src/features/trips/test-support/render-trips';
-import { advanceTime, enterText, pressControl, pressTab } from '../support/render-app';
+import { createPreparedPhone } from '../support/prepared-phone';
+import { advanceTime, enterText, pressControl, pressTab, renderApp } from '../support/render-app';
 
 const GUIDE_URL = '/first-aid/fa-blister';
 const GUIDE_EVENT_TITLE = 'Read first aid: Blister';
@@ -108,6 +109,20 @@ test('check 10: trip A stays active without confirmation', async () => {
   expect(selectColumn(app.disk, "SELECT title || ':' || status FROM trips")).toEqual([
     'Trip A:active',
   ]);
+});
+
+test('check 11: previews the name and trip title, and opens the share sheet', async () => {
+  const app = await renderApp({ phone: await createPreparedPhone() });
+  const expectedText = /^EMERGENCY: Sam needs help\. Trip: Ridge walk\./;
+
+  await pressControl('Share help');
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue(expectedText);
+  await pressControl('Send');
+
+  expect(app.device.getState().systemScreen).toEqual({
+    kind: 'share',
+    text: expect.stringMatching(expectedText),
+  });
 });
 
 test('check 12: "Take photo" with the camera denied links to the settings', async () => {
