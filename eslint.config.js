@@ -1,17 +1,13 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
 
+const NETWORK_MESSAGE = 'The app has no network code.';
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test-support/**', 'tests/**'];
-const FEATURES = [
-  'camping-guides',
-  'contacts',
-  'first-aid',
-  'help-message',
-  'settings',
-  'sos',
-  'trips',
-];
+const FEATURES = readdirSync(path.join(__dirname, 'src/features'));
 
 /** The directories of `src` that each directory may import, besides itself. */
 const ALLOWED_IMPORTS = {
@@ -39,14 +35,18 @@ const importZones = [
   })),
   { target: './src/*.{ts,tsx}', from: './src/adapters' },
   { target: './dev', from: './src/adapters' },
-  { target: ['./src', './index.ts'], from: ['./dev', './tests', './benchmarks'] },
+  { target: ['./src', './index.ts'], from: ['./dev', './tests', './benchmarks', './scripts'] },
+  { target: ['./src', './index.ts'], from: './src/**/test-support/**' },
 ];
 
-const BUNDLE_SIZE_IMPORTS = ['lucide-react-native', 'date-fns'].map((name) => ({
-  name,
-  allowTypeImports: true,
-  message: 'Import by path: the index adds the whole package to the bundle.',
-}));
+const BANNED_MODULES = [
+  ...['lucide-react-native', 'lucide-react-native/icons', 'date-fns'].map((name) => ({
+    name,
+    allowTypeImports: true,
+    message: 'Import by path: the index adds the whole package to the bundle.',
+  })),
+  { name: 'expo/fetch', message: NETWORK_MESSAGE },
+];
 
 const DEVICE_PACKAGES = {
   group: [
@@ -76,21 +76,52 @@ const DEVICE_PACKAGES = {
   message: 'Only src/adapters imports device packages. Use a service.',
 };
 
-function restrictImports(reactNativeNames) {
-  const reactNativePath = {
-    name: 'react-native',
-    importNames: reactNativeNames,
-    message: 'Use the service or the UI kit component.',
-  };
+const UI_PACKAGES = {
+  group: ['react', 'react-native', 'react-native-*', 'expo', 'expo-*'],
+  message: 'src/domain is pure TypeScript.',
+};
+
+const DEVICE_APIS = {
+  name: 'react-native',
+  importNames: [
+    'Alert',
+    'AppState',
+    'Clipboard',
+    'Linking',
+    'PermissionsAndroid',
+    'Share',
+    'ToastAndroid',
+    'Vibration',
+  ],
+  message: 'Only src/adapters imports device APIs. Use a service.',
+};
+
+const RAW_COMPONENTS = ['react-native', 'react-native-gesture-handler'].map((name) => ({
+  name,
+  importNames: [
+    'Button',
+    'Pressable',
+    'Switch',
+    'Text',
+    'TextInput',
+    'TouchableHighlight',
+    'TouchableNativeFeedback',
+    'TouchableOpacity',
+    'TouchableWithoutFeedback',
+  ],
+  message: 'Use the component from src/ui.',
+}));
+
+/** A later entry for the same file replaces an earlier one, so each lists all its restrictions. */
+function restrictImports(files, { paths = [], patterns = [] }) {
   return {
-    'no-restricted-imports': [
-      'error',
-      { paths: [...BUNDLE_SIZE_IMPORTS, reactNativePath], patterns: [DEVICE_PACKAGES] },
-    ],
+    files,
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': ['error', { paths: [...BANNED_MODULES, ...paths], patterns }],
+    },
   };
 }
-
-const DEVICE_APIS = ['Alert', 'AppState', 'Linking', 'Share', 'Vibration'];
 
 module.exports = defineConfig([
   globalIgnores(['android', 'ios', 'dist', '.expo', 'screenshots', 'test-results']),
@@ -125,11 +156,17 @@ module.exports = defineConfig([
         'error',
         ...['fetch', 'XMLHttpRequest', 'WebSocket'].map((name) => ({
           name,
-          message: 'The app has no network code.',
+          message: NETWORK_MESSAGE,
         })),
-        ...['document', 'window', 'localStorage', 'navigator', '__DEV__'].map((name) => ({
+        ...['document', 'window', 'localStorage', 'navigator', 'process', '__DEV__'].map(
+          (name) => ({
+            name,
+            message: 'src runs on the phone, identically in every build.',
+          }),
+        ),
+        ...['global', 'globalThis'].map((name) => ({
           name,
-          message: 'src runs on the phone, identically in every build.',
+          message: 'Name the global directly, so that this rule can check it.',
         })),
       ],
       'no-restricted-properties': [
@@ -140,6 +177,7 @@ module.exports = defineConfig([
           { object: 'Map', property: 'groupBy' },
           { object: 'crypto', property: 'randomUUID' },
         ].map((restriction) => ({ ...restriction, message: 'Hermes lacks it.' })),
+        { object: 'Animated', property: 'Text', message: 'Use the component from src/ui.' },
         {
           object: 'Intl',
           allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
@@ -149,17 +187,22 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         {
-          selector: "BinaryExpression[left.object.name='Platform'][right.value='web']",
+          selector: "Literal[value='web'], Property[key.name='web']",
           message: 'What a browser cannot render is a service with a fake.',
+        },
+        {
+          selector: 'ImportExpression',
+          message: 'Use a static import, which the import rules can check.',
         },
       ],
     },
   },
-  {
-    files: ['src/**'],
-    ignores: ['src/adapters/**', ...TEST_FILES],
-    rules: restrictImports([...DEVICE_APIS, 'Text', 'TextInput', 'Pressable']),
-  },
-  { files: ['src/ui/**'], ignores: TEST_FILES, rules: restrictImports(DEVICE_APIS) },
+  restrictImports(['src/**'], {
+    paths: [DEVICE_APIS, ...RAW_COMPONENTS],
+    patterns: [DEVICE_PACKAGES],
+  }),
+  restrictImports(['src/ui/**'], { paths: [DEVICE_APIS], patterns: [DEVICE_PACKAGES] }),
+  restrictImports(['src/domain/**'], { patterns: [DEVICE_PACKAGES, UI_PACKAGES] }),
+  restrictImports(['src/adapters/**', 'index.ts'], {}),
   { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);
