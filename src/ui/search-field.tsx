@@ -26,7 +26,11 @@ interface SearchFieldProps {
 export function SearchField(props: SearchFieldProps): ReactElement {
   const { label, value, onChangeText, onFocus } = props;
   const colors = useColors();
-  const { limitError, handleChangeText } = useCharacterLimit(MAX_QUERY_CHARACTERS, onChangeText);
+  const { limitError, handleChangeText } = useCharacterLimit(
+    value,
+    MAX_QUERY_CHARACTERS,
+    onChangeText,
+  );
   return (
     <Column gap={6}>
       <Row gap={10} style={[styles.box, { backgroundColor: colors.surfaceMuted }]}>

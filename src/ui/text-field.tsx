@@ -12,7 +12,8 @@ const COUNTER_THRESHOLD = 0.8;
 
 export type TextFieldHandle = TextInput;
 
-interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'maxLength'> {
+interface TextFieldProps
+  extends FieldProps, Omit<TextInputProps, 'maxLength' | 'onFocus' | 'onBlur'> {
   value: string;
   onChangeText: (text: string) => void;
   maxCharacters: number;
@@ -24,7 +25,11 @@ export function TextField(props: TextFieldProps): ReactElement {
   const { label, note, hint, error, maxCharacters, isCounterAlwaysVisible, ...inputProps } = props;
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const { limitError, handleChangeText } = useCharacterLimit(maxCharacters, props.onChangeText);
+  const { limitError, handleChangeText } = useCharacterLimit(
+    props.value,
+    maxCharacters,
+    props.onChangeText,
+  );
   const visibleError = limitError ?? error;
   const boxStyle = useFieldBoxStyle(isFocused, Boolean(visibleError));
   const characterCount = countCharacters(props.value);
