@@ -1,11 +1,12 @@
 import { readdirSync } from 'node:fs';
 
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { insertSampleData } from '../dev/device-panel/sample-data';
 import { exportDatabase } from '../dev/fakes/fake-disk';
 import { createFakePhone } from './support/fake-phone';
-import { advanceTime, pressControl, pressTab, renderApp } from './support/render-app';
+import { advanceTime, enterText, pressControl, pressTab, renderApp } from './support/render-app';
 
 /** Every route of the app, with `unknown` for each of its parameters. */
 const ROUTE_URLS = readdirSync('src/app', { recursive: true, encoding: 'utf8' })
@@ -17,6 +18,23 @@ const ROUTE_URLS = readdirSync('src/app', { recursive: true, encoding: 'utf8' })
       .replace(/\[[^\]]+\]|\+not-found/g, 'unknown'),
   )
   .map((url) => url || '/');
+
+const WRITE_DELAY_MS = 5_000;
+
+async function createPhoneWithSlowWrites() {
+  const phone = await createFakePhone();
+  const connection = await phone.services.database.open();
+  phone.services.database.open = async () => ({
+    ...connection,
+    async execute(sql, parameters) {
+      if (sql.includes('INSERT INTO contacts')) {
+        await new Promise((resolve) => setTimeout(resolve, WRITE_DELAY_MS));
+      }
+      return connection.execute(sql, parameters);
+    },
+  });
+  return phone;
+}
 
 async function createPopulatedPhone() {
   const phone = await createFakePhone({
@@ -36,6 +54,21 @@ test('shows "Share help" in the header of every tab', async () => {
     expect(screen.getByRole('heading', { name: tabName })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Share help' })).toBeOnTheScreen();
   }
+});
+
+test('a save that completes after its form was closed closes no other screen', async () => {
+  const app = await renderApp({ url: '/settings', phone: await createPhoneWithSlowWrites() });
+  act(() => router.push('/contacts/new'));
+  await advanceTime(100);
+  await enterText('Name', 'Home');
+  await enterText('Phone number', '+1 202 555 0142');
+  await pressControl('Save');
+  await pressControl('Close');
+  await app.closeSystemScreen(true);
+
+  await advanceTime(WRITE_DELAY_MS);
+
+  expect(app.getPathname()).toBe('/settings');
 });
 
 describe('a deep link', () => {

@@ -6,8 +6,8 @@ import { useServices } from '../../services/services-context';
 import { goBack } from '../screen/go-back';
 
 /**
- * Asks before a screen with unsaved changes is closed by its button, a swipe or Android's back
- * gesture. Returns a function that closes the screen without asking.
+ * Requires confirmation before a button, a swipe or Android's back gesture closes a screen with
+ * unsaved changes. Returns a function that closes the screen without confirmation.
  */
 export function useDiscardConfirmation(hasChanges: boolean): () => void {
   const { alerts } = useServices();
@@ -29,6 +29,8 @@ export function useDiscardConfirmation(hasChanges: boolean): () => void {
   });
 
   return function closeWithoutConfirmation() {
+    // The user can close the screen during a slow write; `goBack` would then close another one.
+    if (!navigation.isFocused()) return;
     isClosingAllowed.current = true;
     goBack();
   };

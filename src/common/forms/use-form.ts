@@ -21,7 +21,7 @@ export interface Form<Values> {
   saveError: unknown;
   setValue: <Name extends keyof Values>(name: Name, value: Values[Name]) => void;
   submit: () => Promise<void>;
-  /** Closes the form without asking, such as after deleting its record. */
+  /** Closes the form without confirmation, such as after deleting its record. */
   close: () => void;
 }
 
