@@ -11,7 +11,7 @@ interface StoredDisk {
   files: [string, string][];
 }
 
-/** A device whose settings survive a reload. */
+/** A device whose settings persist in `localStorage`. */
 export function restoreDevice(): FakeDevice {
   const settings: Partial<DeviceSettings> = JSON.parse(
     localStorage.getItem(SETTINGS_STORAGE_KEY) ?? '{}',
@@ -25,7 +25,7 @@ export function restoreDevice(): FakeDevice {
   return device;
 }
 
-/** A disk whose database and files survive a reload. */
+/** A disk whose database and files persist in `localStorage`. */
 export async function restoreDisk(): Promise<FakeDisk> {
   const stored: StoredDisk | null = JSON.parse(localStorage.getItem(DISK_STORAGE_KEY) ?? 'null');
   let database = stored?.database ?? '';

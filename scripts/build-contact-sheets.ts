@@ -9,22 +9,22 @@ import sharp, { type OverlayOptions } from 'sharp';
 
 const SCREENSHOT_DIRECTORY = 'screenshots';
 const OUTPUT_DIRECTORY = `${SCREENSHOT_DIRECTORY}/sheets`;
-const VARIANT_WIDTHS = { light: 390, dark: 390, small: 320, 'large-text': 320 };
-const ROW_HEIGHT = 844;
+const VARIANT_WIDTHS_PX = { light: 390, dark: 390, small: 320, 'large-text': 320 };
+const ROW_HEIGHT_PX = 844;
 const STATES_PER_SHEET = 2;
-const GAP = 12;
+const GAP_PX = 12;
 
 async function writeSheet(fileNames: string[]): Promise<void> {
   const images: OverlayOptions[] = [];
-  let left = GAP;
-  for (const [variant, width] of Object.entries(VARIANT_WIDTHS)) {
+  let left = GAP_PX;
+  for (const [variant, width] of Object.entries(VARIANT_WIDTHS_PX)) {
     fileNames.forEach((fileName, rowIndex) => {
       const input = path.join(SCREENSHOT_DIRECTORY, variant, fileName);
-      images.push({ input, left, top: GAP + rowIndex * (ROW_HEIGHT + GAP) });
+      images.push({ input, left, top: GAP_PX + rowIndex * (ROW_HEIGHT_PX + GAP_PX) });
     });
-    left += width + GAP;
+    left += width + GAP_PX;
   }
-  const height = GAP + fileNames.length * (ROW_HEIGHT + GAP);
+  const height = GAP_PX + fileNames.length * (ROW_HEIGHT_PX + GAP_PX);
   const sheetName = fileNames.map((fileName) => path.parse(fileName).name).join('+');
   await sharp({ create: { width: left, height, channels: 3, background: '#8D938C' } })
     .composite(images)

@@ -24,24 +24,24 @@ function startRecording(device: FakeDevice, disk: FakeDisk, options: RecordingOp
   }
 
   let durationMs = 0;
-  const stop = (): void => device.setState({ isRecording: false });
+  const stopRecording = (): void => device.setState({ isRecording: false });
   device.setState({ isRecording: true });
   const timer = setInterval(() => {
     durationMs += PROGRESS_INTERVAL_MS;
     const level = Math.abs(Math.sin(durationMs / 310) * Math.cos(durationMs / 1130));
     options.onProgress({ durationMs, level });
-    if (durationMs >= options.maxDurationSec * 1000) stop();
+    if (durationMs >= options.maxDurationSec * 1000) stopRecording();
   }, PROGRESS_INTERVAL_MS);
 
   async function finishRecording(): Promise<RecordingResult> {
     await device.waitUntil((state) => !state.isRecording || state.visibility === 'background');
     clearInterval(timer);
-    stop();
+    stopRecording();
     const temporaryUri = createTemporaryFile(disk, 'm4a', createClipContent(durationMs));
     return { status: 'recorded', temporaryUri, durationMs };
   }
 
-  return { stop, result: finishRecording() };
+  return { stop: stopRecording, result: finishRecording() };
 }
 
 function createClipPlayer(

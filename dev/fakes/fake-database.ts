@@ -31,7 +31,7 @@ export function createFakeDatabase(device: FakeDevice, disk: FakeDisk): Database
     }
   }
 
-  function disconnect(): void {
+  function closeConnection(): void {
     currentConnectionId += 1;
     if (disk.isInTransaction) disk.database.run('ROLLBACK');
     disk.isInTransaction = false;
@@ -41,7 +41,7 @@ export function createFakeDatabase(device: FakeDevice, disk: FakeDisk): Database
   return {
     async open() {
       await device.waitUntil((state) => state.storage !== 'slow');
-      disconnect();
+      closeConnection();
       const connectionId = currentConnectionId;
       return {
         async execute(sql, parameters = []) {
@@ -54,7 +54,7 @@ export function createFakeDatabase(device: FakeDevice, disk: FakeDisk): Database
           return rows;
         },
         close() {
-          if (connectionId === currentConnectionId) disconnect();
+          if (connectionId === currentConnectionId) closeConnection();
         },
       };
     },

@@ -12,7 +12,7 @@ test('covers 237 regions', () => {
   expect(REGION_CODES).toHaveLength(237);
 });
 
-test('names every region', () => {
+test('resolves every region code', () => {
   expect(REGION_CODES.filter((code) => findRegion(code) === null)).toEqual([]);
 });
 

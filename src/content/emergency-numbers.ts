@@ -23,7 +23,7 @@ const NOTES: Record<string, string | undefined> = {
   coastal: 'Coastal radio',
 };
 
-/** The numbers that a region prefers for a call from a mobile phone, where the general rule would differ. */
+/** The numbers to list first for a region, where the default order by service would differ. */
 const PREFERRED_NUMBERS: Record<string, string[] | undefined> = {
   AU: ['000'],
   BH: ['999'],

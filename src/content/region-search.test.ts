@@ -33,10 +33,13 @@ test('ranks every region first for its own name', () => {
   expect(misses).toEqual([]);
 });
 
-test('lists all regions alphabetically, ignoring accents, for a blank query', () => {
+test('lists all regions for a blank query', () => {
+  expect(searchRegions('')).toHaveLength(listRegions().length);
+});
+
+test('sorts the regions alphabetically, ignoring accents', () => {
   const names = searchRegions('').map((region) => region.name);
 
-  expect(names).toHaveLength(listRegions().length);
   expect(names.slice(0, 3)).toEqual(['Afghanistan', 'Åland Islands', 'Albania']);
 });
 
@@ -48,7 +51,7 @@ test('has aliases only for known regions', () => {
   expect(Object.keys(regionAliases).filter((code) => !findRegion(code))).toEqual([]);
 });
 
-test('never throws', () => {
+test('does not throw for an arbitrary query', () => {
   fc.assert(
     fc.property(fc.string({ unit: 'binary' }), (query) => {
       expect(() => searchRegions(query)).not.toThrow();

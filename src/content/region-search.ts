@@ -37,7 +37,7 @@ function buildIndex(): IndexEntry[] {
     const aliases = ALIASES[region.code]?.split(',').map(normalizeName) ?? [];
     return { region, name, terms: [name, ...aliases] };
   });
-  return entries.sort((a, b) => (a.name < b.name ? -1 : 1));
+  return entries.sort((left, right) => (left.name < right.name ? -1 : 1));
 }
 
 function hasWordPrefixes(term: string, query: string): boolean {
@@ -67,6 +67,6 @@ export function searchRegions(query: string): Region[] {
   return cachedIndex
     .map((entry, index) => ({ entry, index, rank: getMatchRank(entry, normalizedQuery) }))
     .filter(({ rank }) => rank !== -1)
-    .sort((a, b) => a.rank - b.rank || a.index - b.index)
+    .sort((left, right) => left.rank - right.rank || left.index - right.index)
     .map(({ entry }) => entry.region);
 }

@@ -6,7 +6,7 @@ export interface Region {
   name: string;
 }
 
-/** countries-and-timezones lacks Kosovo, and has formal names where travelers know short ones. */
+/** countries-and-timezones lacks Kosovo, and has long formal names for the other regions. */
 const NAME_OVERRIDES: Record<string, string | undefined> = {
   NR: 'Nauru',
   US: 'United States',

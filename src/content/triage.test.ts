@@ -50,7 +50,7 @@ function listNodeIds(path: TriagePath) {
   return path.visits.map((visit) => visit.node.id);
 }
 
-test('reaches every bundled node exactly once by id', () => {
+test('reaches every bundled node', () => {
   const reachedIds = [...new Set(PATHS.flatMap(listNodeIds))];
 
   expect(reachedIds.sort()).toEqual(triageFile.map((node) => node.id).sort());
@@ -121,12 +121,12 @@ test.each(['response', 'bleeding-response'])('never leads %s: Yes to CPR', (node
   expect(listGuideIds(cprPaths)).toEqual([]);
 });
 
-test('asks a responsive person about every threat to life before what happened', () => {
-  const path = filterPaths({ scene: 'Yes', bleeding: 'No', cause: 'Burn or scald' }).map(
+test('checks a responsive person for every threat to life before the cause node', () => {
+  const nodeIdLists = filterPaths({ scene: 'Yes', bleeding: 'No', cause: 'Burn or scald' }).map(
     listNodeIds,
   );
 
-  expect(path.map((nodeIds) => nodeIds.slice(3))).toEqual([
+  expect(nodeIdLists.map((nodeIds) => nodeIds.slice(3))).toEqual([
     ['choking', 'anaphylaxis', 'breathing-difficulty', 'seizure', 'chest-pain', 'stroke', 'cause'],
   ]);
 });

@@ -7,7 +7,7 @@ import { Text } from './text';
 import { RADIUS, TONE_COLORS, useColors, useIsLargeText, type Tone } from './theme';
 import { useAnnouncement } from './use-announcement';
 
-/** A banner often sits in a footer, which must leave room for the body. */
+/** Limits the height of a banner in a footer, which reduces the height of the body. */
 const MAX_FONT_SCALE = 1.5;
 
 interface BannerProps {

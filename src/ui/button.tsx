@@ -19,7 +19,7 @@ const VARIANT_COLORS = {
   plain: { foreground: 'primary', background: null },
 } satisfies Record<string, { foreground: ColorName; background: ColorName | null }>;
 
-/** Buttons often sit in a footer, which must leave room for the body. */
+/** Limits the height of a button in a footer, which reduces the height of the body. */
 const LABEL_MAX_FONT_SCALE = 1.5;
 
 type ButtonVariant = keyof typeof VARIANT_COLORS;

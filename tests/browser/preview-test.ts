@@ -4,7 +4,7 @@ import { createPreviewPage, type PreviewPage } from './preview-page';
 
 /** Every test also fails on an uncaught error or on a request beyond the development server. */
 export const test = baseTest.extend<{ preview: PreviewPage }>({
-  preview: async ({ page, baseURL }, provide) => {
+  preview: async ({ page, baseURL }, provideFixture) => {
     const pageErrors: string[] = [];
     const externalUrls: string[] = [];
     page.on('pageerror', (error) => pageErrors.push(error.message));
@@ -13,7 +13,7 @@ export const test = baseTest.extend<{ preview: PreviewPage }>({
       if (url.startsWith('http') && !url.startsWith(`${baseURL}/`)) externalUrls.push(url);
     });
 
-    await provide(createPreviewPage(page));
+    await provideFixture(createPreviewPage(page));
 
     expect(pageErrors).toEqual([]);
     expect(externalUrls).toEqual([]);

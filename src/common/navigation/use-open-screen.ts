@@ -7,7 +7,7 @@ type OpenScreen = (path: string, options?: { isInsideTabs: boolean }) => void;
 
 /**
  * Returns a function that opens a screen from any screen or sheet. Each case is one navigation
- * action, so a form with unsaved changes can still ask first.
+ * action, so a form with unsaved changes can still prevent it.
  */
 export function useOpenScreen(): OpenScreen {
   const isOnSheet = useRoute().name.startsWith(SHEET_GROUP);
@@ -15,7 +15,8 @@ export function useOpenScreen(): OpenScreen {
 
   return function openScreen(path, options) {
     const withAnchor = options?.isInsideTabs ?? false;
-    // iOS presents a screen above a sheet as a sheet, and `navigate` would push second tabs.
+    // iOS presents a screen above a sheet as a sheet. Above the tabs,
+    // `navigate` would push a second tab navigator.
     if (isOnSheet || (withAnchor && isAboveTabs)) router.dismissTo(path, { withAnchor });
     else router.navigate(path, { withAnchor });
   };

@@ -11,7 +11,7 @@ import { ErrorBoundary } from './error-boundary';
 import { useIsInsideTabs } from './inside-tabs-context';
 
 const FOOTER_PADDING = 12;
-/** Room below the focused field for its error message. */
+/** Space below the focused field for its error message. */
 const FOCUSED_FIELD_MARGIN = 48;
 
 export interface ScreenContentProps {

@@ -11,7 +11,7 @@ import { SCREEN_MARGIN } from '../../ui/theme';
 import { goBack } from './go-back';
 import { ScreenFrame, type ScreenContentProps } from './screen-frame';
 
-/** An iOS sheet starts below the status bar and needs room for its grabber only. */
+/** An iOS sheet starts below the status bar and needs padding for its grabber only. */
 const IOS_GRABBER_HEIGHT = 14;
 
 /** Before iOS 26, a full-height sheet puts the status bar on a black backdrop. */
@@ -23,7 +23,7 @@ interface SheetScreenProps extends ScreenContentProps {
   title: string;
 }
 
-/** A sheet with its own title and Close button. The root layout lists the sheet routes. */
+/** A sheet with its own title and Close button. Its route belongs in `SHEET_GROUP`. */
 export function SheetScreen({ title, ...content }: SheetScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const header = (

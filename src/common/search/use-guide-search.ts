@@ -7,7 +7,7 @@ import {
 } from '../../content/search/guide-index';
 import { searchGuides, type Corpus, type SearchResults } from '../../content/search/search-guides';
 
-const TYPING_PAUSE_MS = 200;
+const DEBOUNCE_DELAY_MS = 200;
 
 /** Shared by both tabs, and empty until a search field is first used. */
 const guideIndex = createGuideIndex();
@@ -30,12 +30,12 @@ function useIsIndexComplete(isIndexNeeded: boolean): boolean {
   return isComplete;
 }
 
-/** Follows `query` after a pause in typing, and at once when it is cleared. */
+/** Debounces `query`. An empty query applies immediately. */
 function useDebouncedQuery(query: string): string {
   const [debouncedQuery, setDebouncedQuery] = useState('');
   if (query === '' && debouncedQuery !== '') setDebouncedQuery('');
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedQuery(query), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setDebouncedQuery(query), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [query]);
   return debouncedQuery;

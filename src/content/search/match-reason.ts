@@ -38,7 +38,7 @@ function quoteMatchingWords(
     .join(', ');
 }
 
-/** Tells the user why a guide matched. A step is never quoted: out of context it could mislead. */
+/** The caption of a result. It never quotes a whole step, which could mislead out of context. */
 export function getMatchReason(
   passages: readonly Passage[],
   foldedQuery: string,

@@ -2,7 +2,7 @@ import type { GuideIndex } from './guide-index';
 import { getTerm, isStopWord, listPairTerms, splitWords } from './terms';
 
 const WEIGHTS = { exact: 1, correction: 0.8, completion: 0.6, pair: 0.6, particle: 0.25 };
-/** These words matter in a pair, such as "passed out", and say little alone. */
+/** These words are significant in a pair, such as "passed out", and have a low weight alone. */
 const PARTICLES = new Set(
   'after all back before cannot cant down not off on out over up where while'.split(' '),
 );

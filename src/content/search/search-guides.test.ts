@@ -38,7 +38,7 @@ test.each([
   ['an unfinished word', 'anaphyl', 'fa-anaphylaxis'],
   ['stop words alone', 'What do I do?', 'fa-check-person'],
   ['a short word', 'burn', 'fa-burns'],
-])('ranks the right guide first for %s: "%s"', (_description, query, expectedId) => {
+])('ranks the expected guide first for %s: "%s"', (_description, query, expectedId) => {
   expect(listIds(query)[0]).toBe(expectedId);
 });
 
@@ -93,7 +93,7 @@ test('lists every guide whose title, summary or step contains the query', () => 
   );
 });
 
-test('never throws, and lists no guide twice', () => {
+test('lists no guide twice for an arbitrary query', () => {
   const queries = fc.oneof(
     fc.string({ unit: 'binary', maxLength: 200 }),
     fc.string({ maxLength: 200 }),
