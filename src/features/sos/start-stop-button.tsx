@@ -1,8 +1,9 @@
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { createDoubleTapFilter } from '../../domain/double-tap';
 import { Button } from '../../ui/button';
 
 interface StartStopButtonProps {
@@ -18,13 +19,21 @@ interface StartStopButtonProps {
 /** One control for both actions, so that it keeps the screen reader's focus. */
 export function StartStopButton(props: StartStopButtonProps): ReactElement {
   const { isRunning, startLabel = 'Start', stopVariant = 'signal' } = props;
+  const [acceptPress] = useState(createDoubleTapFilter);
+
+  function handlePress(): void {
+    if (!acceptPress()) return;
+    if (isRunning) props.onStop();
+    else props.onStart();
+  }
+
   return (
     <Button
       variant={isRunning ? stopVariant : 'signal'}
       label={isRunning ? 'Stop' : startLabel}
       icon={isRunning ? Square : Play}
       isDisabled={props.isDisabled}
-      onPress={isRunning ? props.onStop : props.onStart}
+      onPress={handlePress}
       style={props.style}
     />
   );

@@ -1,13 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { MediaStore } from '../../../database/media-store';
+import { createDoubleTapFilter } from '../../../domain/double-tap';
 import { summarizeLevels, WAVEFORM_BAR_COUNT } from '../../../domain/trips/waveform';
 import type { Recording, RecordingProgress } from '../../../services/audio';
 import type { Services } from '../../../services/services';
 
 export const MAX_RECORDING_SEC = 300;
-/** "Record voice" and Stop replace each other, so the second tap of a double tap is ignored. */
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface RecorderState {
   status: 'idle' | 'starting' | 'recording';
@@ -46,15 +45,7 @@ export function createVoiceRecorder(
   }));
   let recording: Recording | null = null;
   let isStopRequested = false;
-  let lastPressAt = 0;
-
-  /** Returns `false` for the second press of a double tap. */
-  function acceptPress(): boolean {
-    // The absolute value accepts a press after the clock was set back.
-    if (Math.abs(Date.now() - lastPressAt) < DOUBLE_TAP_INTERVAL_MS) return false;
-    lastPressAt = Date.now();
-    return true;
-  }
+  const acceptPress = createDoubleTapFilter();
 
   function stopRecording(): void {
     isStopRequested = true;
