@@ -41,7 +41,7 @@ function TopicCard({ topic }: { topic: Topic }): ReactElement {
   return (
     <TouchableCard
       label={`${topic.name}, ${countText}`}
-      onPress={() => router.push(`/topics/${topic.id}`)}
+      onPress={() => router.navigate(`/topics/${topic.id}`)}
       style={styles.topicCard}
     >
       <IconTile icon={GUIDE_ICONS[topic.icon]} tone={topic.tone} />

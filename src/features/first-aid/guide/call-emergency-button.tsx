@@ -16,7 +16,7 @@ export function CallEmergencyButton({ style }: { style?: StyleProp<ViewStyle> })
       icon={isLargeText ? undefined : Phone}
       variant="danger"
       style={style}
-      onPress={() => router.push('/emergency-contacts')}
+      onPress={() => router.navigate('/emergency-contacts')}
     />
   );
 }

@@ -15,7 +15,7 @@ export function CompassUnavailable(): ReactElement {
   const footer = (
     <Button
       label="How to find north"
-      onPress={() => router.push(`/guides/${FIND_NORTH_GUIDE_ID}`)}
+      onPress={() => router.navigate(`/guides/${FIND_NORTH_GUIDE_ID}`)}
     />
   );
   return (
