@@ -24,3 +24,9 @@ test('shows the turn back to a held bearing', async ({ preview }) => {
 
   await expect(preview.getText('Turn 30° left')).toBeVisible();
 });
+
+test('the compass shows true north once a position is known', async ({ preview }) => {
+  await preview.open({ url: '/sos/compass', settings: { locationPermission: 'granted' } });
+
+  await expect(preview.getControl('True north', 'radio')).toBeChecked();
+});

@@ -29,7 +29,7 @@ export function CompassScreen(): ReactElement {
   useUsageEvent({ targetType: 'tool', targetId: 'compass' });
   const services = useServices();
   const [compass] = useState(() => createCompassStore(services));
-  const [northOption, setNorthOption] = useState<NorthOption>('magnetic');
+  const [chosenOption, setChosenOption] = useState<NorthOption | null>(null);
   const [bearingDegrees, setBearingDegrees] = useState<number | null>(null);
   const isAvailable = useStore(compass, (state) => state.isAvailable);
   useFocusEffect(compass.start);
@@ -42,10 +42,11 @@ export function CompassScreen(): ReactElement {
   if (!isAvailable) return <CompassUnavailable />;
 
   function selectNorth(option: NorthOption): void {
-    setNorthOption(option);
+    setChosenOption(option);
     if (option === 'true' && location.status === 'requestable') location.runAction();
   }
 
+  const northOption = chosenOption ?? (field ? 'true' : 'magnetic');
   const north: NorthReference =
     northOption === 'true' && field
       ? { name: 'True north', offsetDegrees: field.declinationDegrees }
