@@ -4,18 +4,9 @@ import { useStore } from 'zustand';
 
 import { SaveErrorBanner } from '../../common/forms/save-error-banner';
 import { useMediaStore } from '../../database/database-context';
-import type { CapturedMedia } from '../../database/media-files';
+import { formatFailedSavesTitle } from '../../domain/trips/failed-saves-title';
 import { useServices } from '../../services/services-context';
 import { Button } from '../../ui/button';
-
-function formatFailureTitle(mediaList: CapturedMedia[]): string {
-  const hasPhoto = mediaList.some(({ entry }) => entry.kind === 'photo');
-  const hasClip = mediaList.some(({ entry }) => entry.kind === 'voice');
-  if (hasPhoto && hasClip) return `${mediaList.length} photos and voice notes were not saved`;
-  const noun = hasPhoto ? 'photo' : 'voice note';
-  if (mediaList.length === 1) return `The ${noun} was not saved`;
-  return `${mediaList.length} ${noun}s were not saved`;
-}
 
 /** Offers to retry the photos and voice clips whose save failed. */
 export function FailedSavesBanner(): ReactElement | null {
@@ -41,7 +32,7 @@ export function FailedSavesBanner(): ReactElement | null {
 
   return (
     <SaveErrorBanner
-      title={formatFailureTitle(failedSaves.map(({ media }) => media))}
+      title={formatFailedSavesTitle(failedSaves.map(({ media }) => media.entry.kind))}
       error={firstFailure.error}
     >
       <Button label="Try again" icon={RotateCw} variant="surface" isCompact onPress={retrySaves} />
