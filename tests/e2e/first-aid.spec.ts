@@ -70,3 +70,28 @@ test('shares a tourniquet time after a restart', async ({ preview }) => {
 
   await expect(preview.systemScreen).toContainText('Tourniquet applied - Heavy bleeding');
 });
+
+test('keeps the help sheet usable on a small screen while many timers run', async ({
+  preview,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await preview.open({ url: '/first-aid' });
+  for (const [guideName, controlName] of [
+    [/^Heavy bleeding/, 'Record the time: Tourniquet applied'],
+    [/^Severe allergy/, 'Record the time: Adrenaline given'],
+    [/^Burns and scalds/, /^Start timer/],
+    [/^Nosebleed/, /^Start timer/],
+    [/^Seizure/, /^Record the time/],
+    [/^CPR for an adult/, 'Start the compression beat'],
+  ] as const) {
+    await preview.pressControl(guideName);
+    await preview.getControl(controlName).first().click();
+    await preview.pressControl('Back');
+  }
+
+  await preview.pressControl('Share help');
+
+  await expect(preview.getControl('Copy')).toBeInViewport({ ratio: 1 });
+  await expect(preview.getControl('I need help', 'radio')).toBeInViewport({ ratio: 1 });
+});

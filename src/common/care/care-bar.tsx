@@ -2,12 +2,11 @@ import { usePathname } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Timer from 'lucide-react-native/icons/timer';
 import { use, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { findFirstAidGuide } from '../../content/library';
 import { Icon } from '../../ui/icon';
-import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SCREEN_MARGIN, type ColorName } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -21,6 +20,9 @@ import { PinnedCareContext, type PinnedCare } from './pinned-care-context';
 import type { RunningTimer } from './running-timers';
 import { Stopwatch, TimerReading } from './stopwatch';
 import { useMetronomeText } from './use-metronome-text';
+
+/** Further rows scroll, so that the bar leaves room for the body and the footer. */
+const MAX_WINDOW_HEIGHT_RATIO = 0.25;
 
 /** Returns a function that opens the guide or, from within the guide, the step. */
 function useOpenGuide(guideId: string, stepOrder: number | undefined): () => void {
@@ -107,6 +109,7 @@ function isTimerPinned(timer: RunningTimer, pinned: PinnedCare): boolean {
 export function CareBar(): ReactElement | null {
   const { metronome, timers } = useStores().care;
   const pinned = use(PinnedCareContext);
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO;
   const session = useStore(metronome.state, (state) =>
     pinned.hasMetronome ? null : state.session,
   );
@@ -114,17 +117,27 @@ export function CareBar(): ReactElement | null {
     (timer) => !isTimerPinned(timer, pinned),
   );
   if (!session && visibleTimers.length === 0) return null;
+  const dueTimers = visibleTimers.filter((timer) => timer.isDue);
+  const renderTimer = (timer: RunningTimer): ReactElement => (
+    <TimerRow key={timer.key} timer={timer} />
+  );
   return (
-    <Column gap={4} style={styles.bar}>
-      {visibleTimers.map((timer) => (
-        <TimerRow key={timer.key} timer={timer} />
-      ))}
+    <ScrollView
+      // A timer that becomes due resets the scroll position, which brings it into view.
+      key={dueTimers.length}
+      style={{ maxHeight }}
+      contentContainerStyle={styles.bar}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      {dueTimers.map(renderTimer)}
       {session && <MetronomeRow session={session} />}
-    </Column>
+      {visibleTimers.filter((timer) => !timer.isDue).map(renderTimer)}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 6 },
+  bar: { gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 6 },
   action: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 8 },
 });
