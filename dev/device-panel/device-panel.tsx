@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import type { FakeDevice } from '../fakes/fake-device';
@@ -6,9 +6,13 @@ import { resetPreview } from '../preview-storage';
 import { PANEL_SECTIONS, type PanelControl } from './panel-sections';
 
 function Control(props: { device: FakeDevice; control: PanelControl }): ReactElement {
-  const { label, stateKey, options, maximum } = props.control;
+  const { label, stateKey, options, maximum, requiresReload } = props.control;
   const value = useStore(props.device, (state) => state[stateKey]);
-  const setValue = (nextValue: unknown): void => props.device.setState({ [stateKey]: nextValue });
+
+  function setValue(nextValue: unknown): void {
+    props.device.setState({ [stateKey]: nextValue });
+    if (requiresReload) location.reload();
+  }
 
   if (!options) {
     return (
@@ -64,7 +68,10 @@ export function DevicePanel({ device, onLoadSampleData }: DevicePanelProps): Rea
           <section key={title}>
             <h2>{title}</h2>
             {controls.map((control) => (
-              <Control key={control.stateKey} device={device} control={control} />
+              <Fragment key={control.stateKey}>
+                <Control device={device} control={control} />
+                {control.hint && <small>{control.hint}</small>}
+              </Fragment>
             ))}
           </section>
         ))}

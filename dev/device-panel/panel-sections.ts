@@ -6,6 +6,10 @@ export interface PanelControl {
   /** Option values by label. Without it, the control is a slider from 0 to `maximum`. */
   options?: Record<string, unknown>;
   maximum?: number;
+  /** Explains an effect that is delayed or partial. */
+  hint?: string;
+  /** The app does not observe this setting, so a change reloads the preview. */
+  requiresReload?: boolean;
 }
 
 function listOptions(...values: string[]): Record<string, string> {
@@ -55,8 +59,13 @@ export const PANEL_SECTIONS: Record<string, PanelControl[]> = {
       stateKey: 'compass',
       options: listOptions('working', 'disturbed', 'silent', 'missing'),
     },
-    { label: 'Heading', stateKey: 'headingDegrees', maximum: 359 },
-    { label: 'Battery', stateKey: 'batteryPercent', maximum: 100 },
+    { label: 'Magnetic heading', stateKey: 'headingDegrees', maximum: 359 },
+    {
+      label: 'Battery',
+      stateKey: 'batteryPercent',
+      maximum: 100,
+      hint: 'An open screen reads it every 30 seconds.',
+    },
   ],
   Position: [
     {
@@ -65,12 +74,24 @@ export const PANEL_SECTIONS: Record<string, PanelControl[]> = {
       options: listOptions('working', 'searching', 'timeout', 'off'),
     },
     { label: 'Position', stateKey: 'coordinates', options: POSITION_OPTIONS },
-    { label: 'Fix age in minutes', stateKey: 'fixAgeMinutes', maximum: 180 },
-    { label: 'Time zone', stateKey: 'timeZone', options: TIME_ZONE_OPTIONS },
+    {
+      label: 'Fix age (min)',
+      stateKey: 'fixAgeMinutes',
+      maximum: 180,
+      hint: 'An open screen requests a fix every 30 seconds.',
+    },
+    {
+      label: 'Time zone',
+      stateKey: 'timeZone',
+      options: TIME_ZONE_OPTIONS,
+      requiresReload: true,
+      hint: 'Sets the detected country. Times follow the browser.',
+    },
     {
       label: 'Region setting',
       stateKey: 'regionCode',
       options: { ...listOptions('CN', 'GB', 'US', 'NO'), none: null },
+      requiresReload: true,
     },
   ],
   System: [
@@ -83,8 +104,14 @@ export const PANEL_SECTIONS: Record<string, PanelControl[]> = {
       label: 'Storage',
       stateKey: 'storage',
       options: listOptions('working', 'full', 'corrupt', 'slow'),
+      hint: 'Reload the page to open a corrupt or slow database.',
     },
-    { label: 'Clock', stateKey: 'uses24HourClock', options: { '24-hour': true, '12-hour': false } },
+    {
+      label: 'Clock',
+      stateKey: 'uses24HourClock',
+      options: { '24-hour': true, '12-hour': false },
+      requiresReload: true,
+    },
     {
       label: 'App state',
       stateKey: 'visibility',

@@ -169,6 +169,12 @@ body,
   gap: 12px;
   min-height: 28px;
 }
+.panel small {
+  display: block;
+  margin: -2px 0 2px;
+  color: #515b55;
+  font-size: 11px;
+}
 .panel select,
 .panel input {
   box-sizing: border-box;

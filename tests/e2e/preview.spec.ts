@@ -19,3 +19,15 @@ test('keeps a device panel setting across a reload in a wide window', async ({ p
 
   await expect(page.getByLabel('Connectivity')).toHaveValue('online');
 });
+
+test('shows the numbers of the time zone selected in the device panel', async ({
+  page,
+  preview,
+}) => {
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await preview.open({ url: '/contacts' });
+
+  await page.getByLabel('Time zone').selectOption('Europe/Oslo');
+
+  await expect(preview.getControl('Country or region: Norway')).toBeVisible({ timeout: 60_000 });
+});
