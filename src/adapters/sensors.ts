@@ -7,10 +7,11 @@ import type { Unsubscribe } from '../services/subscription';
 import { logFailure } from './utils/log-failure';
 
 const UPDATE_INTERVAL_MS = 40;
-const STANDARD_GRAVITY = 9.80665;
+const GRAVITY_METERS_PER_SEC2 = 9.80665;
 
 // Both systems report g. With the phone face up, z is +1 on Android and -1 on iOS.
-const ACCELERATION_SCALE = Platform.OS === 'ios' ? -STANDARD_GRAVITY : STANDARD_GRAVITY;
+const ACCELERATION_SCALE =
+  Platform.OS === 'ios' ? -GRAVITY_METERS_PER_SEC2 : GRAVITY_METERS_PER_SEC2;
 
 async function hasCompassSensors(): Promise<boolean> {
   // On iOS, `Magnetometer` tests device motion; only `MagnetometerUncalibrated` tests the sensor.

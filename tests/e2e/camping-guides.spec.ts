@@ -20,3 +20,13 @@ test('leads from a search in Guides to the first aid guide', async ({ preview })
 
   await expect(preview.getControl('Call emergency')).toBeVisible();
 });
+
+test('returns from a related guide to the guide that linked to it', async ({ preview }) => {
+  await preview.open({ url: '/guides/camp-campfire' });
+  await preview.pressControl(/^Put out a campfire/);
+  await expect(preview.getControl('Put out a campfire', 'heading')).toBeVisible();
+
+  await preview.pressControl('Back');
+
+  await expect(preview.getControl('Build a campfire', 'heading')).toBeVisible();
+});

@@ -36,3 +36,12 @@ test('a double tap on a topic opens it once', async ({ preview }) => {
 
   await expect(preview.getControl('Topics', 'heading')).toBeVisible();
 });
+
+test('a double tap on a guide opens it once', async ({ preview }) => {
+  await preview.open({ url: '/first-aid' });
+
+  await pressTwiceSynchronously(preview.getControl(/^Heavy bleeding/));
+  await preview.pressControl('Back');
+
+  await expect(preview.getControl('First Aid', 'heading')).toBeVisible();
+});

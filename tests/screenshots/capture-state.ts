@@ -66,6 +66,8 @@ function listSmallTargets(page: Page) {
 export function captureState(name: string, state: ScreenState = {}) {
   test(name, async ({ page, preview }) => {
     await enableFontScale(page);
+    // The app can miss a change of the safe area during its start.
+    await applyDisplayVariant(page, DISPLAY_VARIANTS[0]);
     await preview.open(state);
     await state.arrange?.(preview);
     await page.addStyleTag({ content: '.panel-toggle, .indicators { display: none }' });

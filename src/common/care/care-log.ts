@@ -47,8 +47,8 @@ export function createCareLog(services: Services, database: DatabaseClient): Car
   const state = createStore<CareLogState>(() => ({ currentIncident: null, earlierIncidents: [] }));
   const unsavedClosedIncidents: StoredIncident[] = [];
   const sync = createStorageSync({
-    load: loadLog,
-    save: saveLog,
+    loadData: loadLog,
+    saveData: saveLog,
     onFailure: logUnexpectedFailure,
     onRetry: reopenFailedDatabase,
   });
@@ -169,12 +169,12 @@ export function createCareLog(services: Services, database: DatabaseClient): Car
     },
     retryStorage() {
       reopenFailedDatabase();
-      sync.synchronize();
+      sync.synchronizeData();
     },
     start() {
       const stopFunctions = [
         sync.start(),
-        database.onReady(sync.synchronize),
+        database.onReady(sync.synchronizeData),
         // Timeouts do not advance while the phone sleeps.
         services.appState.subscribe(checkGap),
         () => clearTimeout(gapTimer),

@@ -36,8 +36,9 @@ export function createCareTimers(services: Services, log: CareLog): CareTimers {
   const state = createStore<CareTimersState>(() => ({ records: EMPTY_RECORDS, runningTimers: [] }));
   const alarm = createTimerAlarm(services);
   const sync = createStorageSync({
-    load: loadRecords,
-    save: () => services.files.writeText(RECORDS_PATH, JSON.stringify(state.getState().records)),
+    loadData: loadRecords,
+    saveData: () =>
+      services.files.writeText(RECORDS_PATH, JSON.stringify(state.getState().records)),
     onFailure: (error) => logStorageFailure('Synchronizing the care timers', error),
   });
   let refreshTimer: ReturnType<typeof setTimeout> | undefined;

@@ -9,10 +9,10 @@ interface StorageSyncState {
 }
 
 interface StorageSyncOptions {
-  /** Merges the stored data into memory. It succeeds once, before the first `save`. */
-  load(): Promise<void>;
+  /** Merges the stored data into memory. It succeeds once, before the first `saveData`. */
+  loadData(): Promise<void>;
   /** Writes all of the data in memory. */
-  save(): Promise<void>;
+  saveData(): Promise<void>;
   /** Runs for the first of consecutive failures. */
   onFailure(error: unknown): void;
   /** Runs before each periodic retry. */
@@ -23,7 +23,7 @@ interface StorageSync {
   state: StoreApi<StorageSyncState>;
   markChanged(): void;
   /** Loads and saves whatever is outstanding. */
-  synchronize(): void;
+  synchronizeData(): void;
   start(): () => void;
 }
 
@@ -38,11 +38,11 @@ export function createStorageSync(options: StorageSyncOptions): StorageSync {
 
   async function loadAndSave(): Promise<void> {
     if (!state.getState().isLoaded) {
-      await options.load();
+      await options.loadData();
       state.setState({ isLoaded: true });
     }
     const savingChangeCount = changeCount;
-    if (savingChangeCount !== savedChangeCount) await options.save();
+    if (savingChangeCount !== savedChangeCount) await options.saveData();
     savedChangeCount = savingChangeCount;
   }
 
@@ -64,23 +64,23 @@ export function createStorageSync(options: StorageSyncOptions): StorageSync {
 
   function retryAttempt(): void {
     options.onRetry?.();
-    synchronize();
+    synchronizeData();
   }
 
-  function synchronize(): void {
+  function synchronizeData(): void {
     queueTail = queueTail.then(runAttempt);
   }
 
   return {
     state,
-    synchronize,
+    synchronizeData,
     markChanged() {
       changeCount += 1;
-      synchronize();
+      synchronizeData();
     },
     start() {
       isStarted = true;
-      synchronize();
+      synchronizeData();
       return () => {
         isStarted = false;
         clearTimeout(retryTimer);

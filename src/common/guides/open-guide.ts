@@ -4,5 +4,5 @@ import { isFirstAidGuide } from '../../content/library';
 import type { Guide } from '../../content/schemas';
 
 export function openGuide(guide: Guide): void {
-  router.push(isFirstAidGuide(guide) ? `/first-aid/${guide.id}` : `/guides/${guide.id}`);
+  router.navigate(isFirstAidGuide(guide) ? `/first-aid/${guide.id}` : `/guides/${guide.id}`);
 }

@@ -134,7 +134,7 @@ test('stays blocked when Android reads the permission as requestable', async () 
   const { services, store } = await startUpdates({ locationPermission: 'blocked' });
   services.permissions.getStatus = async () => 'requestable';
 
-  store.retry();
+  store.retryRequest();
   await jest.advanceTimersByTimeAsync(0);
 
   expect(store.getState().permission).toBe('blocked');

@@ -28,7 +28,7 @@ export interface LocationStore extends StoreApi<LocationState> {
   requestUpdates(): () => void;
   /** Call on a tap only. Opens Settings when a request cannot change the permission. */
   requestPermission(): Promise<void>;
-  retry(): void;
+  retryRequest(): void;
 }
 
 export type LocationStatus =
@@ -99,7 +99,7 @@ export function createLocationStore({ appState, location, permissions }: Service
     if (isFixNeeded()) refreshTimer = setTimeout(requestFix, getRequestDelayMs(store.getState()));
   }
 
-  async function refresh(): Promise<void> {
+  async function refreshLocation(): Promise<void> {
     await readPermission();
     await requestFix();
   }
@@ -109,7 +109,7 @@ export function createLocationStore({ appState, location, permissions }: Service
     start() {
       void readPermission();
       const unsubscribe = appState.subscribe((visibility) => {
-        if (visibility === 'foreground') void refresh();
+        if (visibility === 'foreground') void refreshLocation();
         else clearTimeout(refreshTimer);
       });
       return () => {
@@ -120,7 +120,7 @@ export function createLocationStore({ appState, location, permissions }: Service
     requestUpdates() {
       consumerCount += 1;
       if (consumerCount === 1) store.setState({ failure: null });
-      void refresh();
+      void refreshLocation();
       return () => {
         consumerCount -= 1;
         if (consumerCount === 0) clearTimeout(refreshTimer);
@@ -134,9 +134,9 @@ export function createLocationStore({ appState, location, permissions }: Service
       const isRestricted = permission === 'blocked' || permission === 'approximate';
       if (isRestricted && permission === previousPermission) await permissions.openAppSettings();
     },
-    retry() {
+    retryRequest() {
       store.setState({ failure: null });
-      void refresh();
+      void refreshLocation();
     },
   };
 }

@@ -42,6 +42,6 @@ export function useLocation(isEnabled = true): CurrentLocation {
     notice: LOCATION_NOTICES[status],
     isApproximate: state.permission === 'approximate',
     now,
-    runAction: hasFailed ? location.retry : () => void location.requestPermission(),
+    runAction: hasFailed ? location.retryRequest : () => void location.requestPermission(),
   };
 }

@@ -37,7 +37,7 @@ function readDeviceRegions(locale: LocaleService): DeviceRegions {
   };
 }
 
-/** The choices that must survive a broken database, and the device's hints at its region. */
+/** The choices that must survive a broken database, and the device's time zone and region setting. */
 export function createPreferencesStore({ appState, files, locale }: Services): PreferencesStore {
   const store = createStore<PreferencesState>(() => ({
     ...DEFAULT_PREFERENCES,
@@ -82,7 +82,7 @@ export function createPreferencesStore({ appState, files, locale }: Services): P
     await synchronize();
     const { declinedRegionCode, timeZoneRegionCode } = store.getState();
     if (declinedRegionCode === null || timeZoneRegionCode === null) return;
-    // Someone who chose their destination at home is offered the home region on their return.
+    // A region chosen before travel must not suppress the offer to switch back after the return.
     if (declinedRegionCode !== timeZoneRegionCode) await applyChanges({ declinedRegionCode: null });
   }
 

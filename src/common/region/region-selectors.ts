@@ -1,7 +1,7 @@
 import { resolveSharedTimeZone } from '../../content/regions';
 import type { PreferencesState } from '../preferences/preferences-store';
 
-/** The time zone follows a traveler; the device's region setting usually stays at home. */
+/** The time zone has priority: it changes with travel, and the region setting usually does not. */
 export function selectDetectedRegionCode(state: PreferencesState): string | null {
   const { timeZoneRegionCode, deviceRegionCode } = state;
   return resolveSharedTimeZone(timeZoneRegionCode, deviceRegionCode) ?? deviceRegionCode;

@@ -117,7 +117,7 @@ describe('a system screen that leaves the app in the foreground', () => {
     },
   );
 
-  test('the camera has the capture session to itself, and then returns it', async () => {
+  test('closes the torch session while the camera is open, and reopens it afterwards', async () => {
     const sessionStates: boolean[] = [];
     async function takePhoto() {
       sessionStates.push(app.device.getState().isCameraSessionOpen);

@@ -2,7 +2,7 @@ import type { MotionSample, Vector3 } from '../motion-sample';
 import * as vector from './vector';
 
 /** m/s². */
-export const GRAVITY = 9.81;
+export const GRAVITY_METERS_PER_SEC2 = 9.81;
 /** Low-pass time constants. */
 const GRAVITY_SMOOTHING_SECONDS = 0.3;
 const FIELD_SMOOTHING_SECONDS = 0.1;
@@ -34,7 +34,7 @@ export function smoothAttitude(
 ): Attitude {
   const gravityGain = 1 - Math.exp(-seconds / GRAVITY_SMOOTHING_SECONDS);
   const fieldGain = 1 - Math.exp(-seconds / FIELD_SMOOTHING_SECONDS);
-  const measuredUp = vector.scale(sample.acceleration, 1 / GRAVITY);
+  const measuredUp = vector.scale(sample.acceleration, 1 / GRAVITY_METERS_PER_SEC2);
   const gravity = vector.interpolate(attitude.up, measuredUp, gravityGain);
   const measured = measureAttitude(gravity, sample.magneticField) ?? attitude;
   const north = vector.interpolate(attitude.north, measured.north, fieldGain);

@@ -4,7 +4,7 @@
 import type { MotionSample, Vector3 } from '../motion-sample';
 import {
   type Attitude,
-  GRAVITY,
+  GRAVITY_METERS_PER_SEC2,
   measureAttitude,
   rotateAttitude,
   smoothAttitude,
@@ -87,7 +87,10 @@ function createGyroscopeFusion(initialRate: Vector3): FuseSample {
   }
 
   function correctTilt(attitude: Attitude, acceleration: Vector3, seconds: number): Attitude {
-    const tiltError = vector.scale(vector.cross(attitude.up, acceleration), 1 / GRAVITY);
+    const tiltError = vector.scale(
+      vector.cross(attitude.up, acceleration),
+      1 / GRAVITY_METERS_PER_SEC2,
+    );
     const { angleGain, biasGain } = tiltDrift.correct(TILT_NOISE ** 2 / seconds);
     bias = vector.addScaled(bias, tiltError, biasGain);
     return rotateAttitude(attitude, tiltError, angleGain);

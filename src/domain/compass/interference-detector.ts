@@ -38,12 +38,18 @@ function isAnomalous(
 }
 
 function smoothReading(mean: HeadingReading, next: HeadingReading, gain: number): HeadingReading {
-  const blend = (from: number, to: number): number => from + (to - from) * gain;
+  const interpolateValue = (from: number, to: number): number => from + (to - from) * gain;
   return {
     ...next,
-    fieldStrengthMicrotesla: blend(mean.fieldStrengthMicrotesla, next.fieldStrengthMicrotesla),
-    dipDegrees: blend(mean.dipDegrees, next.dipDegrees),
-    fieldOffsetDegrees: blend(mean.fieldOffsetDegrees, Math.abs(next.fieldOffsetDegrees)),
+    fieldStrengthMicrotesla: interpolateValue(
+      mean.fieldStrengthMicrotesla,
+      next.fieldStrengthMicrotesla,
+    ),
+    dipDegrees: interpolateValue(mean.dipDegrees, next.dipDegrees),
+    fieldOffsetDegrees: interpolateValue(
+      mean.fieldOffsetDegrees,
+      Math.abs(next.fieldOffsetDegrees),
+    ),
   };
 }
 

@@ -59,7 +59,7 @@ export interface TimelineRow {
 
 /**
  * For display only: the instant at which the phone's clock reads what it read when `item` occurred.
- * A sunrise photo so keeps its day and time after the flight home.
+ * An item therefore keeps its date and time after the device's time zone changes.
  */
 export function getRecordedClockTime({ occurredAt, utcOffsetMinutes }: BaseItem): number {
   const clock = new Date(occurredAt + utcOffsetMinutes * MINUTE_MS);

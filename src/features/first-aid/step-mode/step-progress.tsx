@@ -6,7 +6,7 @@ import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useColors } from '../../../ui/theme';
 
-/** The step's own text needs the room. */
+/** Limits the caption's height, so that the step's text stays visible. */
 const MAX_FONT_SCALE = 1.3;
 
 interface StepProgressProps {

@@ -21,7 +21,7 @@ import { TriageAnswers } from './triage-answers';
 
 function TriagePrompt({ node }: { node: TriageNode }): ReactElement {
   const isLargeText = useIsLargeText();
-  // A prompt that has the screen to itself is centered below its icon.
+  // A prompt that is the only content is centered below its icon.
   const isCentered = node.type !== 'choice' && !node.imageAsset && !isLargeText;
   const tone = node.type === 'action' ? 'red' : 'amber';
   return (

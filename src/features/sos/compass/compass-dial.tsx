@@ -9,10 +9,10 @@ import { DialFace } from './dial-face';
 import { HeadingReadout } from './heading-readout';
 import { useDialRotation } from './use-dial-rotation';
 
-const MIN_DIAMETER = 194;
+const MIN_DIAMETER_POINTS = 194;
 const POINTER_SIZE = 24;
 /** The part of the pointer that lies outside the dial. */
-const POINTER_OVERHANG = 16;
+const POINTER_OVERHANG_POINTS = 16;
 
 interface CompassDialProps {
   compass: CompassStore;
@@ -24,11 +24,16 @@ interface CompassDialProps {
 /** Fills the space that the screen's other controls leave. */
 export function CompassDial({ compass, north, bearingDegrees }: CompassDialProps): ReactElement {
   const colors = useColors();
-  const [diameter, setDiameter] = useState(MIN_DIAMETER);
+  const [diameter, setDiameter] = useState(MIN_DIAMETER_POINTS);
   const rotationDegrees = useDialRotation(compass, north.offsetDegrees);
 
   function updateDiameter({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setDiameter(Math.max(MIN_DIAMETER, Math.min(layout.width, layout.height - POINTER_OVERHANG)));
+    setDiameter(
+      Math.max(
+        MIN_DIAMETER_POINTS,
+        Math.min(layout.width, layout.height - POINTER_OVERHANG_POINTS),
+      ),
+    );
   }
 
   const discStyle = { width: diameter, height: diameter, backgroundColor: colors.instrument };
@@ -59,8 +64,8 @@ export function CompassDial({ compass, north, bearingDegrees }: CompassDialProps
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, minHeight: MIN_DIAMETER + POINTER_OVERHANG },
+  area: { flexGrow: 1, minHeight: MIN_DIAMETER_POINTS + POINTER_OVERHANG_POINTS },
   centered: { alignItems: 'center', justifyContent: 'center' },
-  pointer: { marginBottom: POINTER_OVERHANG - POINTER_SIZE, zIndex: 1 },
+  pointer: { marginBottom: POINTER_OVERHANG_POINTS - POINTER_SIZE, zIndex: 1 },
   disc: { borderRadius: '50%', overflow: 'hidden' },
 });

@@ -6,7 +6,7 @@ import { formatFixAge, isFixStale } from '../../../domain/fix-quality';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 
-/** The reason not to trust the fix on screen, if any. One that the user can remove comes first. */
+/** Warns that the displayed fix is unreliable. A cause that the user can remove has priority. */
 export function FixWarning({ location }: { location: CurrentLocation }): ReactElement | null {
   const { fix, now, status, notice } = location;
   if (status === 'locationOff' || status === 'approximate') {

@@ -11,7 +11,7 @@ import {
 } from '../../../domain/trips/zoom';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
-const MAX_TAP_DISTANCE = 12;
+const MAX_TAP_DISTANCE_POINTS = 12;
 
 interface ZoomableViewProps {
   size: ViewSize;
@@ -63,7 +63,7 @@ export function ZoomableView(props: ZoomableViewProps): ReactElement {
     const touches = listTouches(event);
     const [touch] = touches;
     const tap = tapPoint.current;
-    if (touch && tap && Math.hypot(touch.x - tap.x, touch.y - tap.y) > MAX_TAP_DISTANCE) {
+    if (touch && tap && Math.hypot(touch.x - tap.x, touch.y - tap.y) > MAX_TAP_DISTANCE_POINTS) {
       tapPoint.current = null;
     }
     zoom.current = applyTouchMove(zoom.current, previousTouches.current, touches, size);
