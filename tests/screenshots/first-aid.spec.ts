@@ -70,6 +70,7 @@ captureState('first-aid-guide-timer-due', {
 });
 
 captureState('first-aid-step-call', { url: `${CPR_URL}/steps` });
+captureState('first-aid-step-metronome', { url: `${CPR_URL}/steps?step=3`, arrange: startBeat });
 captureState('first-aid-step-no-sound', {
   url: `${CPR_URL}/steps?step=3`,
   settings: { isAudioWorking: false },

@@ -57,7 +57,7 @@ export function SignalNoticeRow({ notice }: { notice: SignalNotice }): ReactElem
   const { signals } = useStores();
   const isLargeText = useIsLargeText();
   const actions = useNoticeActions(notice.kind);
-  const areActionsInline = actions.length <= 1 && !isLargeText;
+  const areActionsInline = !notice.message && !isLargeText;
   const buttons = actions.map((action, index) => (
     <Button key={action.label} {...action} variant={index === 0 ? 'signal' : 'plain'} isCompact />
   ));
@@ -66,9 +66,12 @@ export function SignalNoticeRow({ notice }: { notice: SignalNotice }): ReactElem
   return (
     <Column gap={2} style={styles.notice}>
       <Row gap={0}>
-        <Text {...textProps} color="signal" isStrong style={styles.title}>
-          {notice.title}
-        </Text>
+        <Column isFlexible gap={1} style={styles.texts}>
+          <Text {...textProps} color="signal" isStrong>
+            {notice.title}
+          </Text>
+          {notice.message ? <Text {...textProps}>{notice.message}</Text> : null}
+        </Column>
         {areActionsInline && buttons}
         <IconButton
           icon={X}
@@ -76,13 +79,8 @@ export function SignalNoticeRow({ notice }: { notice: SignalNotice }): ReactElem
           onPress={() => signals.dismissNotice(notice.kind)}
         />
       </Row>
-      {notice.message ? (
-        <Text {...textProps} style={styles.detail}>
-          {notice.message}
-        </Text>
-      ) : null}
       {!areActionsInline && buttons.length > 0 && (
-        <Row isWrapping gap={14} style={styles.detail}>
+        <Row isWrapping gap={14} style={styles.actions}>
           {buttons}
         </Row>
       )}
@@ -92,6 +90,6 @@ export function SignalNoticeRow({ notice }: { notice: SignalNotice }): ReactElem
 
 const styles = StyleSheet.create({
   notice: { paddingVertical: 3, paddingLeft: 14 },
-  title: { flex: 1, paddingRight: 6 },
-  detail: { paddingRight: 8, paddingBottom: 6 },
+  texts: { paddingVertical: 7, paddingRight: 8 },
+  actions: { paddingRight: 8, paddingBottom: 9 },
 });
