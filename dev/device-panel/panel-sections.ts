@@ -59,7 +59,7 @@ export const PANEL_SECTIONS: Record<string, PanelControl[]> = {
       stateKey: 'compass',
       options: listOptions('working', 'disturbed', 'silent', 'missing'),
     },
-    { label: 'Magnetic heading', stateKey: 'headingDegrees', maximum: 359 },
+    { label: 'Heading', stateKey: 'headingDegrees', maximum: 359 },
     {
       label: 'Battery',
       stateKey: 'batteryPercent',

@@ -181,6 +181,16 @@ body,
   width: 160px;
   font: inherit;
 }
+.panel select {
+  padding: 3px 6px;
+  border: 1px solid var(--line);
+  border-radius: 8px;
+  background: var(--ground);
+  color: var(--ink);
+}
+.panel input {
+  accent-color: #4e8a6f;
+}
 .panel-toggle {
   position: absolute;
   top: 45%;
