@@ -20,7 +20,7 @@ const VARIANT_COLORS = {
 } satisfies Record<string, { foreground: ColorName; background: ColorName | null }>;
 
 /** Limits the height of a button in a footer, which reduces the height of the body. */
-const LABEL_MAX_FONT_SCALE = 1.5;
+export const BUTTON_MAX_FONT_SCALE = 1.5;
 
 type ButtonVariant = keyof typeof VARIANT_COLORS;
 
@@ -62,7 +62,7 @@ export function Button(props: ButtonProps): ReactElement {
         color={foreground}
         isStrong
         isCentered
-        maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={BUTTON_MAX_FONT_SCALE}
       >
         {label}
       </Text>

@@ -21,6 +21,18 @@ interface TextFieldProps
   ref?: Ref<TextFieldHandle>;
 }
 
+/** `null` while `value` has fewer than `minCharacters`. */
+function getCounterText(
+  value: string,
+  minCharacters: number,
+  maxCharacters: number,
+): string | null {
+  // A text has at most as many characters as UTF-16 units, so most keystrokes need no count.
+  if (value.length < minCharacters) return null;
+  const characterCount = countCharacters(value);
+  return characterCount < minCharacters ? null : `${characterCount} / ${maxCharacters}`;
+}
+
 export function TextField(props: TextFieldProps): ReactElement {
   const { label, note, hint, error, maxCharacters, isCounterAlwaysVisible, ...inputProps } = props;
   const colors = useColors();
@@ -32,16 +44,11 @@ export function TextField(props: TextFieldProps): ReactElement {
   );
   const visibleError = limitError ?? error;
   const boxStyle = useFieldBoxStyle(isFocused, Boolean(visibleError));
-  const characterCount = countCharacters(props.value);
-  const hasCounter = isCounterAlwaysVisible || characterCount >= maxCharacters * COUNTER_THRESHOLD;
+  const minCountedCharacters = isCounterAlwaysVisible ? 0 : maxCharacters * COUNTER_THRESHOLD;
+  const counterText = getCounterText(props.value, minCountedCharacters, maxCharacters);
 
   return (
-    <Field
-      label={label}
-      note={hasCounter ? `${characterCount} / ${maxCharacters}` : note}
-      hint={hint}
-      error={visibleError}
-    >
+    <Field label={label} note={counterText ?? note} hint={hint} error={visibleError}>
       <TextInput
         aria-label={label}
         accessibilityHint={visibleError ?? hint}

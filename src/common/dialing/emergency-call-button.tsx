@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { getRegionNumbers } from '../../content/emergency-numbers';
 import type { Region } from '../../content/regions';
 import { FALLBACK_EMERGENCY_NUMBER } from '../../domain/contacts/official-numbers';
-import { Button } from '../../ui/button';
+import { Button, BUTTON_MAX_FONT_SCALE } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -14,9 +14,6 @@ import { Touchable } from '../../ui/touchable';
 import { useCurrentRegion, useOfferedRegion } from '../region/use-region';
 import { useStores } from '../stores-context';
 import { useDial } from './use-dial';
-
-/** As in the kit's buttons. */
-const MAX_FONT_SCALE = 1.5;
 
 function getEmergencyCall(region: Region | null): { number: string; label: string } {
   const number = region && getRegionNumbers(region.code).medicalNumber;
@@ -45,11 +42,16 @@ export function EmergencyCallButton({ caption }: EmergencyCallButtonProps): Reac
       >
         <Icon icon={Phone} color="onDanger" size={22} />
         <Column style={styles.labels}>
-          <Text variant="step" color="onDanger" isStrong maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text
+            variant="step"
+            color="onDanger"
+            isStrong
+            maxFontSizeMultiplier={BUTTON_MAX_FONT_SCALE}
+          >
             {label}
           </Text>
           {caption ? (
-            <Text variant="caption" color="onDanger" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <Text variant="caption" color="onDanger" maxFontSizeMultiplier={BUTTON_MAX_FONT_SCALE}>
               {caption}
             </Text>
           ) : null}

@@ -8,7 +8,7 @@ import {
   type SignalTool,
 } from './signal-state';
 
-const TOOL_NAMES: Record<SignalTool, string> = {
+const TOOL_LABELS: Record<SignalTool, string> = {
   flashlight: 'Flashlight',
   strobe: 'Strobe',
   morse: 'Morse',
@@ -29,7 +29,7 @@ export interface SignalNotice {
 /** `Strobe`, or `Strobe and whistle`. */
 export function formatToolNames(tools: readonly SignalTool[]): string {
   return tools
-    .map((tool, index) => (index === 0 ? TOOL_NAMES[tool] : TOOL_NAMES[tool].toLowerCase()))
+    .map((tool, index) => (index === 0 ? TOOL_LABELS[tool] : TOOL_LABELS[tool].toLowerCase()))
     .join(' and ');
 }
 

@@ -33,7 +33,7 @@ interface TimelineRowProps extends TimelineContext {
   row: TimelineRow;
 }
 
-function RowContent(props: TimelineRowProps): ReactElement {
+function TimelineRowContent(props: TimelineRowProps): ReactElement {
   const { item, photos } = props.row;
   const { locale } = useServices();
   const timeText = formatClockTime(getRecordedClockTime(item), locale.uses24HourClock());
@@ -118,7 +118,7 @@ export const TimelineRowView = memo(function TimelineRowView(props: TimelineRowP
           </View>
         )}
         <View style={styles.content}>
-          <RowContent {...props} />
+          <TimelineRowContent {...props} />
         </View>
       </View>
     </View>
